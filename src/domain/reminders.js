@@ -1,0 +1,25 @@
+// When a reminder fires.
+import { addDays } from './days';
+import { nextOccurrences } from './occurrences';
+import { dayOf, timeOf, toWallTime } from './wallTime';
+
+export const daysBefore = ({ offsetValue, offsetUnit }) =>
+  offsetUnit === 'weeks' ? offsetValue * 7 : offsetValue;
+
+export const firesTogether = (a, b) => a.time === b.time && daysBefore(a) === daysBefore(b);
+
+export const onTheDay = (time) => ({
+  offsetValue: 0,
+  offsetUnit: 'days',
+  time,
+  mode: 'notification',
+});
+
+/** The reminder's first `{ occursOn, fireAt }` after a wall time, or null when none is left. */
+export function nextFiring(event, reminder, after) {
+  const lead = daysBefore(reminder);
+  const daysToWait = reminder.time > timeOf(after) ? 0 : 1;
+  const [occursOn] = nextOccurrences(event, addDays(dayOf(after), daysToWait + lead), 1);
+  if (occursOn === undefined) return null;
+  return { occursOn, fireAt: toWallTime(addDays(occursOn, -lead), reminder.time) };
+}
