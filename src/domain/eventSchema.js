@@ -10,7 +10,7 @@ import {
   MAX_YEAR,
   MIN_YEAR,
 } from './limits';
-import { firesTogether } from './reminders';
+import { momentOf } from './reminders';
 
 export const EVENT_TYPES = ['birthday', 'anniversary', 'name_day', 'obligation', 'other'];
 export const RECURRENCES = ['none', 'daily', 'weekly', 'monthly', 'yearly'];
@@ -49,8 +49,7 @@ export const reminderSchema = z
     message: 'offset',
   });
 
-const allDiffer = (reminders) =>
-  reminders.every((one, index) => !reminders.slice(0, index).some((it) => firesTogether(it, one)));
+const allDiffer = (reminders) => new Set(reminders.map(momentOf)).size === reminders.length;
 
 /** The part of an event that its owner chooses. */
 export const eventSchema = z

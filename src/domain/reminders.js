@@ -6,7 +6,10 @@ import { dayOf, timeOf, toWallTime } from './wallTime';
 export const daysBefore = ({ offsetValue, offsetUnit }) =>
   offsetUnit === 'weeks' ? offsetValue * 7 : offsetValue;
 
-export const firesTogether = (a, b) => a.time === b.time && daysBefore(a) === daysBefore(b);
+/** Equal for reminders that fire together, such as 7 days and 1 week before. */
+export const momentOf = (reminder) => `${daysBefore(reminder)} ${reminder.time}`;
+
+export const firesTogether = (a, b) => momentOf(a) === momentOf(b);
 
 export const onTheDay = (time) => ({
   offsetValue: 0,
