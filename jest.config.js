@@ -15,6 +15,7 @@ const shippedAsSource = [
   'immer',
   'nanoid',
   'color',
+  'tinyqueue',
 ];
 
 const shared = {

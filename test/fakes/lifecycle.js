@@ -7,6 +7,7 @@ export function createFakeLifecycle() {
   return {
     isInForeground: () => inForeground,
     onForeground: returns.add,
+    whenIdle: () => Promise.resolve(),
 
     leave() {
       inForeground = false;

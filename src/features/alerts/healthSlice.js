@@ -1,0 +1,45 @@
+// The phone's settings that can stop an alert.
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { findProblems } from '../../domain/health';
+import { selectSyncFailed, syncAlerts } from './alertsSlice';
+
+export const healthSlice = createSlice({
+  name: 'health',
+  initialState: { checks: {}, maker: '', hasSystemAlarms: true },
+  reducers: { healthRead: (_, { payload }) => payload },
+});
+
+export const { healthRead } = healthSlice.actions;
+export const selectHealth = healthSlice.selectSlice;
+
+/** Sync counts as one more check, so that its failure shows wherever the others do. */
+export const selectChecks = createSelector([selectHealth, selectSyncFailed], (health, failed) => ({
+  ...health.checks,
+  sync: !failed,
+}));
+
+export const selectProblems = createSelector([selectChecks], findProblems);
+
+export const readHealth =
+  () =>
+  async (dispatch, _, { phoneSettings }) => {
+    dispatch(healthRead(await phoneSettings.read()));
+  };
+
+export const fixProblem =
+  (check) =>
+  async (dispatch, _, { phoneSettings }) => {
+    if (check === 'sync') {
+      await dispatch(syncAlerts());
+      return;
+    }
+    await phoneSettings.fix(check);
+    await dispatch(readHealth());
+  };
+
+export const askForNotifications =
+  () =>
+  async (dispatch, _, { phoneSettings }) => {
+    await phoneSettings.askForNotifications();
+    await dispatch(readHealth());
+  };

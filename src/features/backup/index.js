@@ -1,0 +1,2 @@
+export { backupSlice, backupStatusChanged, dataRestored, noteChange } from './backupSlice';
+export { restoreData } from './restore';

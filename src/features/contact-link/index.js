@@ -1,0 +1,2 @@
+export { keepPhotos } from './keepPhotos';
+export { canRead, contactsAllowed } from './access';

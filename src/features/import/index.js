@@ -1,0 +1,2 @@
+export { importEvents } from './importEvents';
+export { findCandidates, refreshContacts } from './refreshContacts';
