@@ -6,7 +6,7 @@ import { cluesOfEvent, cluesOfExclusion, contactDateOf } from './clues';
 import { CONTACT_DATE_TYPES } from './contactDates';
 import { createLookalikeFinder } from './lookalikes';
 import { matchPeople } from './matching';
-import { preferredPhone, titleFor } from './people';
+import { isFullFormOf, preferredPhone, titleFor } from './people';
 
 /** What to remember so that this event is not imported again; null if it never could be. */
 export function exclusionFor(event) {
@@ -16,8 +16,16 @@ export function exclusionFor(event) {
   return { type: event.type, name, phone: event.contactPhone, month, day };
 }
 
-function toEvent(person, date, regionCode) {
+/** Parsing is slow and auto-import runs at every start, so a number already stored is reused. */
+function numberToStore(person, storedById, regionCode) {
   const phone = preferredPhone(person.phones);
+  if (!phone) return null;
+  const stored = storedById.get(person.cards[0].id);
+  if (stored?.startsWith('+') && isFullFormOf(stored, phone.number)) return stored;
+  return toStoredNumber(phone.number, regionCode);
+}
+
+function toEvent(person, date, contactPhone) {
   return {
     title: titleFor(person.name),
     ...date,
@@ -25,7 +33,7 @@ function toEvent(person, date, regionCode) {
     recurrence: 'yearly',
     contactId: person.cards[0].id,
     contactName: person.name,
-    contactPhone: phone ? toStoredNumber(phone.number, regionCode) : null,
+    contactPhone,
     contactPhotoUri: null,
     notes: '',
     reminders: [],
@@ -77,12 +85,13 @@ export function findImportCandidates({ contacts, events, exclusions, regionCode,
   const findLookalikes = createLookalikeFinder(people);
   const present = findPresentDates(people, events, findLookalikes);
   const excluded = findExcludedDates(people, exclusions, findLookalikes);
+  const storedById = new Map(events.map((event) => [event.contactId, event.contactPhone]));
 
   const candidates = people.flatMap((person) =>
     person.dates
       .filter((date) => date === offeredDate({ person, date }))
       .map((date) => ({
-        event: toEvent(person, date, regionCode),
+        event: toEvent(person, date, numberToStore(person, storedById, regionCode)),
         photoUri: person.photoUri,
         present: present.has(date),
         excluded: excluded.has(date),

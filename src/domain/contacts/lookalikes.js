@@ -1,6 +1,6 @@
 // Recognises a contact's date in an event that is linked to nobody, such as "Ana's birthday" on
 // Ana Silva's day. That is enough not to import it again, though not enough to link and dial her.
-import { hasOtherNumbers, isNamedLikeRelative, oneContainsOther } from './clues';
+import { hasMobile, hasOtherNumbers, isNamedLikeRelative, oneContainsOther } from './clues';
 import { dayKey } from './contactDates';
 import { wordsOf } from './people';
 
@@ -23,6 +23,10 @@ function nameWordsIn(text) {
   const stems = stemsOf(text.replace(UNSPACED_OCCASION, ' '));
   return stems.filter((stem) => !OCCASION_WORDS.has(stem));
 }
+
+// "Ana Silva" and "Anna Silva" may be twins. With no id to settle it, one mobile means one person.
+const mayBeRenamed = (person, clues) =>
+  !isNamedLikeRelative(person, clues) || (clues.id === null && hasMobile(person, clues));
 
 function indexByDayAndDetail(people) {
   const index = new Map();
@@ -59,6 +63,6 @@ export function createLookalikeFinder(people) {
     // "Ana and Bea" means both twins, but "Silva" does not say which.
     if (named.length > 1) return named.filter((it) => it.words.every((one) => words.includes(one)));
     const reached = thatDayWith(clues.numberKey);
-    return reached.length === 1 && !isNamedLikeRelative(reached[0].person, clues) ? reached : [];
+    return reached.length === 1 && mayBeRenamed(reached[0].person, clues) ? reached : [];
   };
 }
