@@ -28,9 +28,11 @@ export function createNotificationCentre(notifications, clock) {
     // In this order, one that is delivered meanwhile is in both lists rather than in neither.
     const pending = await notifications.getAllScheduledNotificationsAsync();
     const shown = await notifications.getPresentedNotificationsAsync();
+    // One with no trigger is a notice on its way to the screen, which must not be tidied away.
+    const timed = pending.filter(({ trigger }) => trigger);
     return {
       canNotify: granted,
-      pending: new Set(pending.map(({ identifier }) => identifier)),
+      pending: new Set(timed.map(({ identifier }) => identifier)),
       traces: shown.map(traceOf),
     };
   }

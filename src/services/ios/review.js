@@ -153,7 +153,7 @@ class Findings {
       // iOS dropped it early, so it is armed again.
       this.disarm(alert);
     } else if (firstDueAt < bootedAt || travelledEast || !canNotify || entry.lostAuthorisation) {
-      this.settle(alert, { status: 'unconfirmed', ringAt: null });
+      this.settle(alert, { status: 'unconfirmed', missed: true, ringAt: null });
     } else {
       this.settle(alert, { status: 'shown', deliveredAt: firstDueAt, ringAt: null });
     }

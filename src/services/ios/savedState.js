@@ -3,7 +3,14 @@ import { EMPTY_JOURNAL, EMPTY_MIRROR } from '../../domain/alerts/mirror';
 
 const KEY = 'alertScheduler';
 
-// `armed` has an entry, by alert id, for each request that iOS accepted and that is not settled.
+// `armed` has an entry, by alert id, for each request that iOS accepted and that is not settled:
+//   via                'notification' or 'alarmKit'
+//   at, details        its instant and content, to tell whether it must be armed again
+//   followsZone        a notification that keeps its local time after travel
+//   lostAuthorisation  the app has seen notifications switched off since
+//   alarmId            AlarmKit's id for it
+//   snoozedFrom        the id of the alarm whose Snooze button scheduled it
+//   quietSince         when a due alarm was first found neither ringing nor answered
 const EMPTY_STATE = { mirror: EMPTY_MIRROR, journal: EMPTY_JOURNAL, armed: {} };
 
 function parse(text) {
