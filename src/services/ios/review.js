@@ -14,6 +14,7 @@ const GRACE = 10_000;
 export function review({ mirror, journal, armed }, phone) {
   const findings = new Findings(journal, armed, phone);
   for (const alert of mirror.alerts) {
+    findings.endAbandonedRinging(alert, journal.ringingUntil);
     for (const answer of phone.answers) {
       if (answer.alertId === alert.id) findings.takeAnswer(alert, answer);
     }
@@ -51,13 +52,24 @@ class Findings {
     delete this.armed[id];
   }
 
-  settle(alert, changes) {
-    const { id, eventId, fireAt } = alert;
+  record({ id, eventId, fireAt }, changes) {
     const fresh = { missed: false, deliveredAt: null, ringAt: null, selfSnoozes: 0 };
     const previous = this.records.get(id) ?? { id, eventId, fireAt, ...fresh };
     this.lastSeq += 1;
     this.records.set(id, { ...previous, ...changes, seq: this.lastSeq });
+  }
+
+  settle(alert, changes) {
+    this.record(alert, changes);
     this.disarm(alert);
+  }
+
+  /** The app was closed over the time-out, so the ring that was armed in advance is its snooze. */
+  endAbandonedRinging(alert, ringingUntil) {
+    const isRinging = this.records.get(alert.id)?.status === 'ringing';
+    if (isRinging && ringingUntil + GRACE <= this.phone.now) {
+      this.record(alert, { status: 'snoozed', ringAt: ringingUntil + SNOOZE_FOR });
+    }
   }
 
   takeAnswer(alert, { type, at, alarmId, nextAlarmId }) {
@@ -129,7 +141,6 @@ class Findings {
     const dueAt = dueAtOf(alert, entry);
     if (dueAt > now) return;
     if (!appOpen && dueAt + RING_FOR > now) this.underWay.set(alert.id, dueAt + RING_FOR);
-    else if (this.records.has(alert.id)) this.settle(alert, { status: 'snoozed', ringAt: dueAt });
     else this.disarm(alert);
   }
 

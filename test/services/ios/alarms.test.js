@@ -254,6 +254,23 @@ describe('on the Alarm screen', () => {
     await stayClosedUntil(phone, at('08:15'));
     expect(alertIds(phone.alarmKit.alerting())).toEqual(['tax']);
   });
+
+  test('the app stays quiet when it is opened as that alarm comes back', async () => {
+    const phone = await iphoneHolding([alarm('tax', YESTERDAY)]);
+    await stayClosedUntil(phone, at('08:16'));
+    await phone.openApp();
+    expect(alertIds(phone.alarmKit.alerting())).toEqual(['tax']);
+    expect(await idsOnAlarmScreen(phone)).toEqual([]);
+  });
+
+  test('an alarm left ringing that iOS did not bring back rings at the next opening', async () => {
+    const phone = await iphoneHolding([], BEFORE_IOS_26);
+    phone.notifications.status = 'denied';
+    await handOver(phone, [alarm('tax', YESTERDAY)]);
+    await stayClosedUntil(phone, at('12:00'));
+    await phone.openApp();
+    expect(await idsOnAlarmScreen(phone)).toEqual(['tax']);
+  });
 });
 
 describe('without AlarmKit', () => {
