@@ -76,3 +76,9 @@ export const eventSchema = z
     path: ['year'],
     message: 'yearMissing',
   });
+
+/** Whether occurrences can be worked out, whatever else is still wrong with the event. */
+export function hasValidDate(event) {
+  const issues = eventSchema.safeParse(event).error?.issues ?? [];
+  return !issues.some(({ path }) => ['year', 'month', 'day'].includes(path[0]));
+}

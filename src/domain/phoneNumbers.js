@@ -30,6 +30,9 @@ export function toStoredNumber(text, regionCode) {
   return parsed.ext ? `${parsed.number},${parsed.ext}` : parsed.number;
 }
 
+/** A stored number in the groups that its country writes. */
+export const toReadable = (stored) => parse(stored, null)?.formatInternational() ?? stored;
+
 // Escaped so that "#" or "?" cannot end the number and start another part of the link.
 const toLinkText = (number) => encodeURIComponent(number.replace(/\s/g, '')).replace(/^%2B/, '+');
 

@@ -3,6 +3,14 @@ import { addDays } from './days';
 import { nextOccurrences } from './occurrences';
 import { dayOf, timeOf, toWallTime } from './wallTime';
 
+export const USUAL_OFFSETS = [
+  { offsetValue: 0, offsetUnit: 'days' },
+  { offsetValue: 1, offsetUnit: 'days' },
+  { offsetValue: 3, offsetUnit: 'days' },
+  { offsetValue: 1, offsetUnit: 'weeks' },
+  { offsetValue: 2, offsetUnit: 'weeks' },
+];
+
 export const daysBefore = ({ offsetValue, offsetUnit }) =>
   offsetUnit === 'weeks' ? offsetValue * 7 : offsetValue;
 
@@ -26,3 +34,5 @@ export function nextFiring(event, reminder, after) {
   if (occursOn === undefined) return null;
   return { occursOn, fireAt: toWallTime(addDays(occursOn, -lead), reminder.time) };
 }
+
+export const hasAlarm = (event) => event.reminders.some((reminder) => reminder.mode === 'alarm');

@@ -26,3 +26,9 @@ export function initialsOf(name) {
   const outer = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
   return outer.join('').toUpperCase();
 }
+
+/** NaN unless the text is only digits. Full-width digits, as CJK keyboards type them, count. */
+export function wholeNumberIn(text) {
+  const digits = text.normalize('NFKC').trim();
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}

@@ -14,12 +14,13 @@ function createWording(locale) {
     initAsync: false,
   });
   i18n.init();
-  return { locale, i18n, t: i18n.t, format: createFormats(locale) };
+  const compareNames = new Intl.Collator(locale.tag).compare;
+  return { locale, i18n, t: i18n.t, format: createFormats(locale), compareNames };
 }
 
 const made = new Map();
 
-/** Returns `{ locale, i18n, t, format }`. */
+/** Returns `{ locale, i18n, t, format, compareNames }`. */
 export function wordingFor(locale) {
   const key = JSON.stringify(locale);
   if (!made.has(key)) made.set(key, createWording(locale));

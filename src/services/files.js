@@ -3,9 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { MAX_FILE_MEGABYTES } from '../domain/limits';
-
-const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+import { MAX_FILE_BYTES } from '../domain/files/FileError';
 
 /** Deletes a temporary copy at once, since a caller that refuses its size never comes back. */
 async function takeCopy(name, copy) {
