@@ -1,5 +1,5 @@
 // "rules" runs pure code on bare Node; "app" runs whatever imports React Native.
-const rulesFolders = ['contract', 'database', 'domain', 'plugins'];
+const rulesFolders = ['contract', 'database', 'domain', 'i18n', 'plugins'];
 
 const shippedAsSource = [
   '(jest-)?react-native',
@@ -42,6 +42,11 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
       testPathIgnorePatterns: rulesFolders.map((folder) => `<rootDir>/test/${folder}/`),
       setupFilesAfterEnv: ['<rootDir>/test/support/nativeLibraries.js'],
+      // The compiled file has lost its worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
     },
   ],
 };

@@ -1,7 +1,9 @@
 // The phone's settings that can stop an alert.
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { findProblems } from '../../domain/health';
+import { findProblems, relevantProblems } from '../../domain/health';
+import { hasAlarm } from '../../domain/reminders';
 import { selectSyncFailed, syncAlerts } from './alertsSlice';
+import { selectEventsById } from './eventsOfAlerts';
 
 export const healthSlice = createSlice({
   name: 'health',
@@ -19,6 +21,15 @@ export const selectChecks = createSelector([selectHealth, selectSyncFailed], (he
 }));
 
 export const selectProblems = createSelector([selectChecks], findProblems);
+
+const selectUsesAlarms = createSelector([selectEventsById], (byId) =>
+  Object.values(byId).some(hasAlarm),
+);
+
+export const selectRelevantProblems = createSelector(
+  [selectProblems, selectUsesAlarms],
+  relevantProblems,
+);
 
 export const readHealth =
   () =>

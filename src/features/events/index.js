@@ -1,4 +1,14 @@
-export { eventRemoved, eventsLoaded, eventsSlice, eventsStored, selectEvents } from './eventsSlice';
+export { EventRow } from './components/EventRow';
+export { ReminderList } from './components/ReminderList';
+export { agendaOf, byTimeOfDay } from './domain/agenda';
+export {
+  eventRemoved,
+  eventsLoaded,
+  eventsSlice,
+  eventsStored,
+  selectEvents,
+  selectEventsById,
+} from './eventsSlice';
 export {
   completeEvent,
   deleteEvent,
@@ -9,4 +19,8 @@ export {
   TooManyEventsError,
   undoDelete,
 } from './eventWrites';
+export { useAttemptSave } from './hooks/useAttemptSave';
 export { relink } from './relink';
+export { EventDetailScreen } from './screens/EventDetailScreen';
+export { EventEditorScreen } from './screens/EventEditorScreen';
+export { UpcomingScreen } from './screens/UpcomingScreen';

@@ -1,2 +1,3 @@
-export { importEvents } from './importEvents';
-export { findCandidates, refreshContacts } from './refreshContacts';
+export { refreshContacts } from './refreshContacts';
+export { ContactImportScreen } from './screens/ContactImportScreen';
+export { FileImportScreen } from './screens/FileImportScreen';

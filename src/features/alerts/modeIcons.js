@@ -1,0 +1,1 @@
+export const MODE_ICONS = { notification: 'bell-outline', alarm: 'alarm' };

@@ -1,0 +1,120 @@
+// A ringing alarm. It stays mounted from one queued alarm to the next, so there is one sound.
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import { Avatar } from '../../../components/Avatar';
+import { PillButton } from '../../../components/PillButton';
+import { Ripples } from '../../../components/Ripples';
+import { Screen } from '../../../components/Screen';
+import { Hint } from '../../../components/Section';
+import { timeOf, wallTimeAt } from '../../../domain/wallTime';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { useClock } from '../../../hooks/useClock';
+import { useServices } from '../../../hooks/useServices';
+import { useWording } from '../../../i18n/WordingProvider';
+import { useSetting } from '../../../preferences/useSetting';
+import { space } from '../../../theme/tokens';
+import { EventAvatar, useGreeting } from '../../contact-link';
+import { answerAlarm } from '../alertsSlice';
+import { selectEventsById } from '../eventsOfAlerts';
+
+function useRingingTone() {
+  const { tones, reportError } = useServices();
+  const [tone] = useSetting('alarmSound');
+  useEffect(() => {
+    tones.play(tone, { loop: true }).catch(reportError);
+    return () => tones.stop();
+  }, [reportError, tone, tones]);
+}
+
+export function AlarmScreen({ alarm, waitingCount }) {
+  const { t, format } = useWording();
+  const { haptics, reportError } = useServices();
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const greet = useGreeting();
+  const time = useClock((now) => timeOf(wallTimeAt(now)));
+  // A test alarm has no event.
+  const event = useSelector(selectEventsById)[alarm.eventId];
+  const ripplesSize = Math.min(288, useWindowDimensions().height * 0.34);
+
+  useRingingTone();
+  useBackButton();
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function answer(how) {
+    haptics[how]().catch(reportError);
+    return attempt(dispatch(answerAlarm(alarm.id, how)));
+  }
+
+  async function call() {
+    await answer('dismiss');
+    await greet('call', event.contactPhone);
+  }
+
+  return (
+    <Screen aria-modal style={StyleSheet.absoluteFill}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text variant="displayLarge" maxFontSizeMultiplier={1} style={styles.time}>
+          {format.time(time)}
+        </Text>
+        <Text
+          variant="headlineMedium"
+          accessibilityRole="header"
+          maxFontSizeMultiplier={1.5}
+          style={styles.centred}
+        >
+          {alarm.title}
+        </Text>
+        <Hint style={styles.body}>{alarm.body}</Hint>
+        <View style={styles.picture}>
+          <Ripples size={ripplesSize} beat={700}>
+            {event ? (
+              <EventAvatar event={event} tone="primary" size={ripplesSize / 2} />
+            ) : (
+              <Avatar icon="alarm" size={ripplesSize / 2} />
+            )}
+          </Ripples>
+        </View>
+        {waitingCount > 0 && <Hint>{t('alert.waiting', { count: waitingCount })}</Hint>}
+      </ScrollView>
+      <View style={styles.buttons}>
+        <PillButton
+          mode="tonal"
+          icon="alarm-snooze"
+          label={t('scheduler.snooze')}
+          onPress={() => answer('snooze')}
+          style={styles.secondary}
+        />
+        {Boolean(event?.contactPhone) && (
+          <PillButton
+            mode="tonal"
+            icon="phone-outline"
+            label={t('contact.callName', { name: event.contactName ?? event.contactPhone })}
+            onPress={call}
+            style={styles.secondary}
+          />
+        )}
+        <PillButton
+          large
+          label={t('scheduler.dismiss')}
+          onPress={() => answer('dismiss')}
+          style={styles.dismiss}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.xl },
+  time: { fontSize: 64, lineHeight: 76, marginTop: 2 * space.xl, marginBottom: space.sm },
+  centred: { textAlign: 'center' },
+  body: { fontSize: 16, lineHeight: 24, textAlign: 'center' },
+  picture: { flexGrow: 1, justifyContent: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, padding: space.xl },
+  secondary: { flexGrow: 1, minHeight: 56 },
+  dismiss: { width: '100%', marginTop: space.xs },
+});

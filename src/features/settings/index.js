@@ -1,0 +1,3 @@
+export { AboutScreen } from './screens/AboutScreen';
+export { LicencesScreen } from './screens/LicencesScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
