@@ -1,8 +1,10 @@
-// What delivery needs in the iOS project: tones, entitlements, link schemes and the refill task.
+// What delivery needs in the iOS project. docs/ios.md lists it.
 const fs = require('node:fs');
 const path = require('node:path');
 const {
+  CodeGenerator,
   IOSConfig,
+  withAppDelegate,
   withEntitlementsPlist,
   withInfoPlist,
   withPlugins,
@@ -10,6 +12,7 @@ const {
 } = require('expo/config-plugins');
 
 const TONES_FOLDER = 'assets/tones';
+const INTENTS_FILE = path.join(__dirname, '../modules/alert-engine/ios/app/AlarmIntents.swift');
 const GREETING_SCHEMES = ['whatsapp', 'tel', 'sms'];
 
 // The `sounds` option of expo-notifications would copy them into the Android project too.
@@ -31,6 +34,26 @@ const withTones = (config) =>
     return mod;
   });
 
+const withAlarmIntents = (config) =>
+  IOSConfig.XcodeProjectFile.withBuildSourceFile(config, {
+    filePath: path.basename(INTENTS_FILE),
+    contents: fs.readFileSync(INTENTS_FILE, 'utf8'),
+    overwrite: true,
+  });
+
+const withIntentsRegisteredAtLaunch = (config) =>
+  withAppDelegate(config, (mod) => {
+    mod.modResults.contents = CodeGenerator.mergeContents({
+      src: mod.modResults.contents,
+      newSrc: '    registerAlarmIntents()',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      tag: 'alarm-intents',
+      comment: '//',
+    }).contents;
+    return mod;
+  });
+
 const withLocalNotificationsOnly = (config) =>
   withEntitlementsPlist(config, (mod) => {
     mod.modResults['com.apple.developer.usernotifications.time-sensitive'] = true;
@@ -49,8 +72,12 @@ const withGreetingSchemes = (config) =>
 module.exports = function withIosAlerts(config) {
   return withPlugins(config, [
     withTones,
+    withAlarmIntents,
+    withIntentsRegisteredAtLaunch,
     withLocalNotificationsOnly,
     withGreetingSchemes,
     'expo-background-task',
+    // Without scenes, a build made with Xcode 27 stops at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ]);
 };

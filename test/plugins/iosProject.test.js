@@ -75,6 +75,24 @@ test.each(TONES)('%s is bundled', (tone) => {
   expect(generated('Chimeday.xcodeproj/project.pbxproj')).toContain(`${tone} in Resources`);
 });
 
+test("the alarm's buttons are compiled into the app itself", () => {
+  expect(generated('Chimeday/AlarmIntents.swift')).toContain('StopAlarmIntent: LiveActivityIntent');
+  expect(generated('Chimeday.xcodeproj/project.pbxproj')).toContain(
+    'AlarmIntents.swift in Sources',
+  );
+});
+
+test("the app hands the alarm's buttons to the pod at launch", () => {
+  expect(generated('Chimeday/AppDelegate.swift')).toMatch(
+    /didFinishLaunchingWithOptions[^}]+registerAlarmIntents\(\)/,
+  );
+});
+
+test('the app uses scenes, which Xcode 27 requires', () => {
+  expect(generated('Chimeday/Info.plist')).toContain('EXExpoAppSceneDelegate');
+  expect(generated('Chimeday/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+});
+
 test('the app may ask whether WhatsApp, calls and texts can be opened', () => {
   expect(infoPlist.LSApplicationQueriesSchemes).toEqual(['whatsapp', 'tel', 'sms']);
 });
