@@ -1,4 +1,5 @@
 // The iPhone's AlertScheduler. docs/ios.md explains how it delivers.
+import { reloadAppAsync } from 'expo';
 import * as notifications from 'expo-notifications';
 import { Storage } from 'expo-sqlite/kv-store';
 import engine from '../../modules/alert-engine';
@@ -18,4 +19,5 @@ export const alertScheduler = createIosScheduler({
   clock,
   lifecycle,
   startTimer,
+  reloadApp: reloadAppAsync,
 });

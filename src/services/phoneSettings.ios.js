@@ -2,6 +2,7 @@
 import { openSettings } from 'expo-linking';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import engine from '../../modules/alert-engine';
+import { showsNotifications } from './ios/permission';
 
 async function askForNotifications() {
   await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
@@ -21,9 +22,9 @@ const fixes = {
 
 export const phoneSettings = {
   async read() {
-    const [{ granted }, access] = await Promise.all([getPermissionsAsync(), engine.alarmAccess()]);
+    const [permission, access] = await Promise.all([getPermissionsAsync(), engine.alarmAccess()]);
     const hasSystemAlarms = access !== 'unavailable';
-    const checks = { notifications: granted };
+    const checks = { notifications: showsNotifications(permission) };
     if (hasSystemAlarms) checks.alarmAccess = access === 'granted';
     return { checks, maker: 'apple', hasSystemAlarms };
   },

@@ -1,5 +1,6 @@
 // Keeps iOS's pending notifications equal to the soonest requests, and reads what it has shown.
 import { categoriesFor, contentFor, noticeContent, triggerFor } from './notificationContent';
+import { showsNotifications } from './permission';
 
 // iOS holds 64 and silently drops the oldest. One place stays free for a notice posted at once.
 const PLACES = 63;
@@ -24,14 +25,14 @@ export function createNotificationCentre(notifications, clock) {
   let registeredButtons = null;
 
   async function read() {
-    const { granted } = await notifications.getPermissionsAsync();
+    const permission = await notifications.getPermissionsAsync();
     // In this order, one that is delivered meanwhile is in both lists rather than in neither.
     const pending = await notifications.getAllScheduledNotificationsAsync();
     const shown = await notifications.getPresentedNotificationsAsync();
     // One with no trigger is a notice on its way to the screen, which must not be tidied away.
     const timed = pending.filter(({ trigger }) => trigger);
     return {
-      canNotify: granted,
+      canNotify: showsNotifications(permission),
       pending: new Set(timed.map(({ identifier }) => identifier)),
       traces: shown.map(traceOf),
     };

@@ -28,6 +28,14 @@ export function listenToNotifications(notifications, onSeen) {
     else opened.notify(tap);
   }
 
+  function showAgain({ request }) {
+    const { title, body, data, categoryIdentifier } = request.content;
+    const content = { title, body, data, categoryIdentifier, sound: true };
+    notifications
+      .scheduleNotificationAsync({ identifier: request.identifier, content, trigger: null })
+      .catch((error) => console.error('A notification could not be shown again', error));
+  }
+
   notifications.setNotificationHandler({
     async handleNotification(notification) {
       // The Alarm screen rings instead; a banner with the tone would be a second alarm.
@@ -39,7 +47,12 @@ export function listenToNotifications(notifications, onSeen) {
         shouldSetBadge: false,
       };
     },
-    handleError: (id, error) => console.error(`Notification ${id} could not be shown`, error),
+    handleError(id, error) {
+      console.error(`Notification ${id} could not be shown`, error);
+      // The library drops a notification when the app is too busy to answer in three seconds.
+      const dropped = error.code === 'ERR_NOTIFICATION_TIMEOUT' ? error.info.notification : null;
+      if (dropped && !standsForAlarm(dropped)) showAgain(dropped);
+    },
   });
   notifications.addNotificationReceivedListener(onSeen);
   notifications.addNotificationResponseReceivedListener(takeResponse);

@@ -145,7 +145,7 @@ class Findings {
   }
 
   checkNotification(alert, entry) {
-    const { now, bootedAt, canNotify, pending, traces } = this.phone;
+    const { now, bootedAt, launchedAt, canNotify, pending, traces } = this.phone;
     const dueAt = dueAtOf(alert, entry);
     if (pending.has(alert.id)) {
       if (dueAt + GRACE <= now) this.disarm(alert);
@@ -157,11 +157,13 @@ class Findings {
     // It may have come before a journey west put its time ahead again.
     const firstDueAt = Math.min(dueAt, entry.at);
     const travelledEast = dueAt < entry.at;
+    // iOS leaves the banner to an app on screen, which cannot show it until its code has loaded.
+    const cameDuringLaunch = firstDueAt <= launchedAt && launchedAt < firstDueAt + GRACE;
     if (trace) {
       const missed = trace.at - Math.max(dueAt, entry.at) > LATE_AFTER;
       this.settle(alert, { status: 'shown', missed, deliveredAt: trace.at, ringAt: null });
-    } else if (firstDueAt > now) {
-      // iOS dropped it early, so it is armed again.
+    } else if (firstDueAt > now || cameDuringLaunch) {
+      // It was dropped unseen, so it is armed again or posted now.
       this.disarm(alert);
     } else if (firstDueAt < bootedAt || travelledEast || !canNotify || entry.lostAuthorisation) {
       this.settle(alert, { status: 'unconfirmed', missed: true, ringAt: null });

@@ -24,6 +24,7 @@ export function createIosScheduler({
   clock,
   lifecycle,
   startTimer,
+  reloadApp,
 }) {
   const saved = createSavedState(storage);
   const centre = createNotificationCentre(notifications, clock);
@@ -32,7 +33,18 @@ export function createIosScheduler({
   const fired = createListeners();
   // A tapped notification is no longer in Notification Centre, so its trace is kept here.
   const seen = new Map();
+  const launchedAt = clock.now();
+  const zoneAtLaunch = clock.zone();
+  let reloading = null;
   let stopTimer = null;
+
+  /** Hermes keeps the time zone it started in, so after travel every local time would be wrong. */
+  async function reloadAfterTravel() {
+    if (clock.zone() === zoneAtLaunch) return;
+    reloading ??= reloadApp();
+    await reloading;
+    throw new Error('The time zone has changed, so alerts wait for the app to reload');
+  }
 
   async function readPhone() {
     const [notified, alarmed, bootedAt] = await Promise.all([
@@ -45,6 +57,7 @@ export function createIosScheduler({
       ...alarmed,
       traces: [...notified.traces, ...seen.values()],
       bootedAt,
+      launchedAt,
       now: clock.now(),
       zone: clock.zone(),
       appOpen: lifecycle.isInForeground(),
@@ -67,11 +80,12 @@ export function createIosScheduler({
     const requests = requestsFor(mirror, journal).filter(({ alert }) => !underWay.has(alert.id));
     const alarms = requests.filter(({ alert }) => alert.mode === 'alarm');
     const inAlarmKit = await systemAlarms.arm(alarms, context);
-    const others = requests.filter(({ alert }) => !inAlarmKit[alert.id]);
-    const { entries, refusals } = await centre.arm(others, context);
+    const others = requests.filter(({ alert }) => !inAlarmKit.entries[alert.id]);
+    const inCentre = await centre.arm(others, context);
     const untouched = Object.fromEntries([...underWay.keys()].map((id) => [id, armed[id]]));
-    await saved.update({ armed: { ...untouched, ...inAlarmKit, ...entries } });
-    if (refusals.length > 0) console.error('iOS refused a notification', refusals[0]);
+    await saved.update({ armed: { ...untouched, ...inAlarmKit.entries, ...inCentre.entries } });
+    const refusals = [...inAlarmKit.refusals, ...inCentre.refusals];
+    if (refusals.length > 0) console.error('iOS refused a request', refusals[0]);
     return refusals;
   }
 
@@ -79,6 +93,7 @@ export function createIosScheduler({
   async function wakeUp(action = null) {
     // The retry, should anything below fail.
     wakeAgainIn(MINUTE);
+    await reloadAfterTravel();
     const state = await saved.read();
     const { mirror } = state;
     if (mirror.presentation === null) return [];

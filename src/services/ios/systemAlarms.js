@@ -34,28 +34,39 @@ export function createSystemAlarms(engine, clock) {
     for (const { alarmId } of answers) await engine.forgetAnswer(alarmId);
   }
 
-  /** Adds to `entries` until AlarmKit is full. A sooner alarm then takes the latest one's place. */
-  async function fill(entries, wanted) {
+  /**
+   * Adds to `entries` until AlarmKit is full. An alarm then takes the place of one in `outdated`,
+   * or else of the latest one after it.
+   */
+  async function fill(entries, wanted, outdated) {
     const schedule = ({ details, at }) =>
       engine.scheduleAlarm(details, Math.max(at, clock.now() + LEAD));
+
+    async function makeRoomFor({ at }) {
+      if (outdated.length > 0) {
+        await engine.cancelAlarm(outdated[0]);
+        outdated.shift();
+        return true;
+      }
+      const latest = wanted.filter((other) => entries[other.id] && other.at > at).pop();
+      if (!latest) return false;
+      await engine.cancelAlarm(entries[latest.id].alarmId);
+      delete entries[latest.id];
+      return true;
+    }
+
     for (const { id, ...alarm } of wanted) {
       if (entries[id]) continue;
       let alarmId = await schedule(alarm);
-      if (!alarmId) {
-        const latest = wanted.filter((other) => entries[other.id] && other.at > alarm.at).pop();
-        if (!latest) return;
-        await engine.cancelAlarm(entries[latest.id].alarmId);
-        delete entries[latest.id];
-        alarmId = await schedule(alarm);
-      }
+      if (!alarmId && (await makeRoomFor(alarm))) alarmId = await schedule(alarm);
       if (!alarmId) return;
       entries[id] = { via: 'alarmKit', ...alarm, alarmId };
     }
   }
 
-  /** Returns the entries that AlarmKit now holds. */
+  /** Returns the entries that AlarmKit now holds, and the errors for alarms it would not cancel. */
   async function arm(requests, { armed, underWay, presentation, phone }) {
-    if (!phone.canUseAlarmKit) return {};
+    if (!phone.canUseAlarmKit) return { entries: {}, refusals: [] };
     const wanted = requests.map((request) => ({
       id: request.alert.id,
       at: request.at,
@@ -71,15 +82,19 @@ export function createSystemAlarms(engine, clock) {
     }
 
     const staying = [...Object.keys(entries), ...underWay.keys()].map((id) => armed[id].alarmId);
-    for (const alarmId of listed) {
-      if (!staying.includes(alarmId)) await engine.cancelAlarm(alarmId);
-    }
+    const outdated = [...listed].filter((alarmId) => !staying.includes(alarmId));
     try {
-      await fill(entries, wanted);
+      await fill(entries, wanted, outdated);
     } catch (error) {
       console.error('AlarmKit refused an alarm, so a notification stands in for it', error);
     }
-    return entries;
+
+    // Cancelling comes last: if iOS stops the app halfway, an alarm is doubled rather than lost.
+    const refusals = [];
+    for (const alarmId of outdated) {
+      await engine.cancelAlarm(alarmId).catch((error) => refusals.push(error));
+    }
+    return { entries, refusals };
   }
 
   return { isAllowed, read, forget, arm };

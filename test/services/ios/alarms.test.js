@@ -7,6 +7,7 @@ import {
   idsOnAlarmScreen,
   iphoneHolding,
   NINE,
+  notification,
   PRESENTATION,
   recordOf,
   stayClosedUntil,
@@ -45,6 +46,32 @@ describe('with AlarmKit', () => {
     const phone = await iphoneHolding([alarm('tax')]);
     await handOver(phone, [], { presentation: { ...PRESENTATION, tone: 'beacon' } });
     expect(phone.alarmKit.list()).toMatchObject([{ sound: 'beacon.wav' }]);
+  });
+
+  test('a new tone reaches the alarms of a full AlarmKit', async () => {
+    const phone = await iphoneHolding([alarm('tax'), alarm('rent')]);
+    phone.alarmKit.limit = 2;
+    await handOver(phone, [], { presentation: { ...PRESENTATION, tone: 'beacon' } });
+    expect(phone.alarmKit.list()).toMatchObject([{ sound: 'beacon.wav' }, { sound: 'beacon.wav' }]);
+  });
+
+  test('an alarm still rings when the app is stopped while replacing it', async () => {
+    const phone = await iphoneHolding([alarm('tax')]);
+    const neverReturns = new Promise(() => {});
+    jest.spyOn(phone.alarmKit.module, 'scheduleAlarm').mockReturnValue(neverReturns);
+    phone.scheduler.commit({ presentation: { ...PRESENTATION, tone: 'beacon' }, readThrough: 0 });
+    await phone.wait(0);
+    await stayClosedUntil(phone, NINE);
+    expect(alertIds(phone.alarmKit.alerting())).toEqual(['tax']);
+  });
+
+  test('an alarm that AlarmKit will not cancel holds up no notification', async () => {
+    catchLoggedErrors();
+    const phone = await iphoneHolding([alarm('tax')]);
+    jest.spyOn(phone.alarmKit.module, 'cancelAlarm').mockRejectedValue(new Error('Not cancelled'));
+    phone.scheduler.cancel('tax');
+    await expect(handOver(phone, [notification('mum')])).rejects.toThrow('Not cancelled');
+    expect([...phone.notifications.pending.keys()]).toEqual(['mum']);
   });
 
   test('a stopped alarm never rings again', async () => {
@@ -135,6 +162,7 @@ describe('with AlarmKit', () => {
 
   test('after travel an alarm moves to the local time at the next opening', async () => {
     const phone = await iphoneHolding([alarm('tax', '2027-01-09T09:00')]);
+    phone.closeApp();
     phone.travelTo('Asia/Tokyo');
     await phone.openApp();
     expect(phone.alarmKit.list()).toMatchObject([{ at: Date.parse('2027-01-09T09:00+09:00') }]);

@@ -126,6 +126,24 @@ describe('with the app open', () => {
     });
   });
 
+  test('a notification that the app was too busy to show is shown afterwards', async () => {
+    catchLoggedErrors();
+    const phone = await iphoneHolding([notification('mum', NINE, { contact: MUM })]);
+    const { content } = phone.notifications.pending.get('mum');
+    phone.notifications.appTooBusyOnce = true;
+    await phone.waitUntil('2027-01-07T10:00');
+    expect(phone.notifications.shown).toMatchObject([content]);
+  });
+
+  test('a notification that came while the app was still loading is shown afterwards', async () => {
+    const phone = await iphoneHolding([notification('mum')]);
+    phone.closeApp();
+    phone.clock.set(instantOf(NINE) + 1000);
+    phone.notifications.dropDue();
+    await phone.openApp();
+    expect(shownTitles(phone)).toEqual(['mum']);
+  });
+
   test('listeners hear only of wake-ups that recorded something', async () => {
     const phone = await iphoneHolding([notification('mum')]);
     const listener = jest.fn();
@@ -254,6 +272,14 @@ describe('authorisation', () => {
     expect(shownTitles(phone)).toEqual(['Missed: mum']);
   });
 
+  test('an alert with nowhere to appear does not count as shown', async () => {
+    const phone = await iphoneHolding([notification('mum')]);
+    phone.notifications.showsNowhere = true;
+    await stayClosedUntil(phone, '2027-01-07T12:00');
+    await phone.openApp();
+    expect((await recordOf(phone, 'mum')).status).toBe('unconfirmed');
+  });
+
   test('an alert still comes when it is given back without opening the app', async () => {
     const phone = await iphoneHolding([notification('mum')]);
     phone.notifications.status = 'denied';
@@ -271,6 +297,22 @@ describe('authorisation', () => {
     phone.notifications.status = 'granted';
     await phone.openApp();
     expect((await recordOf(phone, 'mum')).status).toBe('unconfirmed');
+  });
+});
+
+describe('travel while the app stays in memory', () => {
+  test('reloads the app once', async () => {
+    const phone = await iphoneHolding([]);
+    phone.travelTo('Asia/Tokyo');
+    await Promise.allSettled([phone.scheduler.catchUp(), phone.scheduler.pendingIds()]);
+    expect(phone.reloads).toBe(1);
+  });
+
+  test('settles nothing before the reload', async () => {
+    const phone = await iphoneHolding([notification('mum')]);
+    phone.travelTo('Asia/Tokyo');
+    await expect(phone.scheduler.pendingIds()).rejects.toThrow('time zone has changed');
+    expect(await phone.scheduler.readOutcomes()).toEqual([]);
   });
 });
 

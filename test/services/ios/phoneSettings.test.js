@@ -13,10 +13,21 @@ jest.mock('../../../modules/alert-engine', () => ({
   requestAlarmAccess: jest.fn(),
 }));
 
-function setPhone({ notifications = 'granted', alarmAccess = 'granted' }) {
+const NOWHERE = {
+  allowsAlert: false,
+  allowsDisplayOnLockScreen: false,
+  allowsDisplayInNotificationCenter: false,
+};
+
+function setPhone({
+  notifications = 'granted',
+  alarmAccess = 'granted',
+  places = { allowsAlert: true },
+}) {
   getPermissionsAsync.mockResolvedValue({
     status: notifications,
     granted: notifications === 'granted',
+    ios: { ...NOWHERE, ...places },
   });
   engine.alarmAccess.mockResolvedValue(alarmAccess);
 }
@@ -55,6 +66,16 @@ describe.each([
     expect(openSettings).toHaveBeenCalledTimes(1);
     expect(prompt).not.toHaveBeenCalled();
   });
+});
+
+test('notifications that are allowed but may appear nowhere fail the check', async () => {
+  setPhone({ places: NOWHERE });
+  expect((await phoneSettings.read()).checks.notifications).toBe(false);
+});
+
+test.each(Object.keys(NOWHERE))('%s alone passes the notifications check', async (place) => {
+  setPhone({ places: { [place]: true } });
+  expect((await phoneSettings.read()).checks.notifications).toBe(true);
 });
 
 test('asking for notifications never leaves the app', async () => {

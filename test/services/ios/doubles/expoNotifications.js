@@ -17,10 +17,16 @@ export function createNotificationsDouble({ clock, lifecycle }) {
 
   async function present({ addedAt, ...request }) {
     system.pending.delete(request.identifier);
-    if (system.status !== 'granted') return;
+    if (system.status !== 'granted' || system.showsNowhere) return;
     const notification = { request, date: clock.now() / 1000 };
     if (lifecycle.isInForeground()) {
       app.received.notify(notification);
+      if (system.appTooBusyOnce) {
+        system.appTooBusyOnce = false;
+        const error = { code: 'ERR_NOTIFICATION_TIMEOUT', info: { notification } };
+        app.handler.handleError(request.identifier, error);
+        return;
+      }
       const behaviour = await app.handler?.handleNotification(notification);
       if (!behaviour?.shouldShowBanner && !behaviour?.shouldPlaySound) return;
     }
@@ -32,6 +38,11 @@ export function createNotificationsDouble({ clock, lifecycle }) {
     status: system.status,
     granted: system.status === 'granted',
     canAskAgain: system.status !== 'denied',
+    ios: {
+      allowsAlert: !system.showsNowhere,
+      allowsDisplayOnLockScreen: !system.showsNowhere,
+      allowsDisplayInNotificationCenter: !system.showsNowhere,
+    },
   });
 
   const library = {
@@ -74,7 +85,10 @@ export function createNotificationsDouble({ clock, lifecycle }) {
   const system = {
     library,
     status: 'granted',
+    showsNowhere: false,
     refusing: false,
+    // The app's handler misses the library's three seconds for the next notification.
+    appTooBusyOnce: false,
     // While stalled, due requests stay pending.
     stalled: false,
     additions: 0,

@@ -54,6 +54,7 @@ export function createIphone({ now = '2027-01-07T08:00', alarmAccess = 'granted'
     alarmKit,
     storage,
     scheduler: null,
+    reloads: 0,
 
     launch({ inForeground }) {
       onScreen = inForeground;
@@ -64,6 +65,9 @@ export function createIphone({ now = '2027-01-07T08:00', alarmAccess = 'granted'
         clock,
         lifecycle,
         startTimer,
+        async reloadApp() {
+          phone.reloads += 1;
+        },
       });
     },
     async openApp() {
