@@ -1,5 +1,4 @@
 // The iPhone's AlertScheduler. docs/ios.md explains how it delivers.
-import { reloadAppAsync } from 'expo';
 import * as notifications from 'expo-notifications';
 import { Storage } from 'expo-sqlite/kv-store';
 import engine from '../../modules/alert-engine';
@@ -19,5 +18,5 @@ export const alertScheduler = createIosScheduler({
   clock,
   lifecycle,
   startTimer,
-  reloadApp: reloadAppAsync,
+  reloadApp: clock.adoptZone,
 });

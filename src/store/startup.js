@@ -62,11 +62,12 @@ export const followPhone = () => (dispatch, _, services) => {
   function checkZone() {
     if (clock.zone() === zone) return;
     zone = clock.zone();
-    dispatch(syncAlerts());
+    clock.adoptZone().then(() => dispatch(syncAlerts()), reportError);
   }
 
   const subscriptions = [
     alertScheduler.onFired(() => dispatch(syncAlerts())),
+    lifecycle.onForeground(checkZone),
     lifecycle.onForeground(catchUp),
     clock.onTick(checkZone),
   ];

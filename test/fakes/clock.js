@@ -13,6 +13,8 @@ export function createFakeClock(startAt = '2027-01-07T08:00') {
     now: () => now,
     zone: () => zone,
     onTick: ticks.add,
+    // Node and browsers follow a new zone by themselves.
+    adoptZone: async () => {},
 
     tick: ticks.notify,
     set(time) {
