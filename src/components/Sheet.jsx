@@ -1,6 +1,6 @@
 // The bottom sheet for choosing. It adds Android's back button and translated labels.
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal, Text, useTheme } from 'react-native-paper';
@@ -35,16 +35,19 @@ function Handle() {
 /** Open while mounted. `children(close)` draws the content; `onClose` follows the slide away. */
 export function Sheet({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
-  const [sheet, setSheet] = useState(null);
-  const close = () => sheet.close();
+  const sheet = useRef(null);
+  const [closeRequests, close] = useReducer((count) => count + 1, 0);
 
   useBackButton(close);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    if (closeRequests > 0) sheet.current.forceClose();
+  }, [closeRequests]);
 
   return (
     <Portal>
       <BottomSheet
-        ref={setSheet}
+        ref={sheet}
         accessible={false}
         accessibilityLabel={null}
         accessibilityRole={null}

@@ -13,6 +13,7 @@ export function TextField({ label, inPrompt, style, ...props }) {
       label={label}
       accessibilityLabel={label}
       outlineStyle={styles.outline}
+      contentStyle={styles.text}
       style={[{ backgroundColor }, style]}
       {...props}
     />
@@ -29,5 +30,6 @@ export function FieldError({ children }) {
 }
 
 const styles = StyleSheet.create({
+  text: { minHeight: 56 },
   outline: { borderRadius: radius.field },
 });

@@ -32,7 +32,8 @@ export const timePhrase = ({ format }, event) =>
 
 /** "Turns 67 in 7 days", "Due tomorrow" */
 export function countdown({ t }, event, day, today) {
-  const age = ageOn(event, day);
+  const years = ageOn(event, day);
+  const age = years && t('years.age', { count: years });
   const count = daysBetween(today, day);
   const when = ['today', 'tomorrow'][count] ?? 'inDays';
   return t(`countdown.${age === null ? event.type : 'age'}.${when}`, { age, count });

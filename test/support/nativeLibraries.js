@@ -14,7 +14,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
   const mock = require('@gorhom/bottom-sheet/mock');
   // The real sheet reports that it has closed; the mock alone does not.
   class BottomSheet extends mock.default {
-    close() {
+    forceClose() {
       this.props.onClose();
     }
   }
@@ -31,3 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(64),
   };
 });
+
+// With Buffer in sight, the decoder takes Expo's TextDecoder for Node's. A phone has no Buffer.
+const NodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = NodeBuffer;
