@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
+import { OverlayHost } from './src/components/Overlay';
 import { ThemeProvider } from './src/components/ThemeProvider';
 import { ToastProvider } from './src/components/ToastProvider';
 import { ServicesContext, useServices } from './src/hooks/useServices';
@@ -36,7 +37,9 @@ function InChosenLook() {
     <WordingProvider locale={locale}>
       <ThemeProvider choice={theme}>
         <ToastProvider>
-          <Root />
+          <OverlayHost>
+            <Root />
+          </OverlayHost>
         </ToastProvider>
       </ThemeProvider>
     </WordingProvider>

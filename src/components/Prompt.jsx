@@ -1,10 +1,10 @@
 // The app's dialog. It is open while mounted, scrolls if it must, and stays above the keyboard.
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal, Text, useTheme } from 'react-native-paper';
+import { Modal, Text, useTheme } from 'react-native-paper';
 import { radius, space } from '../theme/tokens';
+import { Overlay } from './Overlay';
 import { PillButton } from './PillButton';
 import { FieldError } from './TextField';
 
@@ -14,41 +14,37 @@ export function Prompt({ title, body, error, actions, corner, onDismiss, childre
   const { colors } = useTheme();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
 
-  useEffect(() => Keyboard.dismiss(), []);
-
   return (
-    <Portal>
-      <View style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}>
-        {/* Paper's Dialog has no way to translate the label of its backdrop. */}
-        <Modal
-          visible
-          onDismiss={onDismiss}
-          overlayAccessibilityLabel={t('common.close')}
-          contentContainerStyle={[styles.dialog, { backgroundColor: colors.surfaceContainerHigh }]}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text variant="titleLarge" accessibilityRole="header">
-              {title}
+    <Overlay style={{ bottom: keyboardHeight }}>
+      {/* Paper's Dialog has no way to translate the label of its backdrop. */}
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surfaceContainerHigh }]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text variant="titleLarge" accessibilityRole="header">
+            {title}
+          </Text>
+          {body && (
+            <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+              {body}
             </Text>
-            {body && (
-              <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-                {body}
-              </Text>
-            )}
-            {children}
-          </ScrollView>
-          <View style={styles.error}>
-            <FieldError>{error}</FieldError>
-          </View>
-          <View style={styles.actions}>
-            <View style={styles.corner}>{corner}</View>
-            {actions.map((action) => (
-              <PillButton key={action.label} mode="text" {...action} />
-            ))}
-          </View>
-        </Modal>
-      </View>
-    </Portal>
+          )}
+          {children}
+        </ScrollView>
+        <View style={styles.error}>
+          <FieldError>{error}</FieldError>
+        </View>
+        <View style={styles.actions}>
+          <View style={styles.corner}>{corner}</View>
+          {actions.map((action) => (
+            <PillButton key={action.label} mode="text" {...action} />
+          ))}
+        </View>
+      </Modal>
+    </Overlay>
   );
 }
 

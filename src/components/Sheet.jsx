@@ -2,11 +2,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal, Text, useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { radius, space, TOUCH_TARGET } from '../theme/tokens';
+import { Overlay } from './Overlay';
 
 function Backdrop(props) {
   const { t } = useTranslation();
@@ -39,13 +40,12 @@ export function Sheet({ title, onClose, children }) {
   const [closeRequests, close] = useReducer((count) => count + 1, 0);
 
   useBackButton(close);
-  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     if (closeRequests > 0) sheet.current.forceClose();
   }, [closeRequests]);
 
   return (
-    <Portal>
+    <Overlay>
       <BottomSheet
         ref={sheet}
         accessible={false}
@@ -65,7 +65,7 @@ export function Sheet({ title, onClose, children }) {
           {children(close)}
         </BottomSheetScrollView>
       </BottomSheet>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,7 +1,7 @@
 // The app's one snackbar. It outlives the screen that raised it, and shows above dialogs.
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 import { ShowToastContext, ToastHeightContext } from '../hooks/useToast';
 import { radius, space } from '../theme/tokens';
 
@@ -29,7 +29,7 @@ export function ToastProvider({ children }) {
     <ShowToastContext value={showToast}>
       <ToastHeightContext value={toast ? height + space.sm : 0}>
         <View style={styles.root}>
-          <Portal.Host>{children}</Portal.Host>
+          {children}
           {toast && (
             <Snackbar
               key={toast.key}

@@ -1,6 +1,6 @@
 // Lays the Alarm screen over everything, open dialogs too, so that nothing typed is disturbed.
-import { Portal } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { Overlay } from '../../../components/Overlay';
 import { useServices } from '../../../hooks/useServices';
 import { selectRinging } from '../alertsSlice';
 import { AlarmScreen } from '../screens/AlarmScreen';
@@ -10,8 +10,8 @@ export function RingingAlarm() {
   const [alarm, ...waiting] = useSelector(selectRinging);
   if (!alarm || alertScheduler.hasOwnAlarmScreen) return null;
   return (
-    <Portal>
+    <Overlay>
       <AlarmScreen alarm={alarm} waitingCount={waiting.length} />
-    </Portal>
+    </Overlay>
   );
 }

@@ -1,6 +1,6 @@
 // A ringing alarm. It stays mounted from one queued alarm to the next, so there is one sound.
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
@@ -42,7 +42,6 @@ export function AlarmScreen({ alarm, waitingCount }) {
 
   useRingingTone();
   useBackButton();
-  useEffect(() => Keyboard.dismiss(), []);
 
   function answer(how) {
     haptics[how]().catch(reportError);
