@@ -143,7 +143,10 @@ async function fileImport(tools) {
   await shoot('file-date-order');
   await tap(t('import.dayFirst'));
   await shoot('file-preview');
-  await tap(exactly(t('common.back')));
+  await tap(t('import.confirm', { count: 1 }));
+  const toast = tools.page.getByText(t('import.added', { count: 1 }));
+  await toast.waitFor();
+  await toast.waitFor({ state: 'detached' });
 }
 
 async function alerts({ page, t, tap, shoot }) {
@@ -154,11 +157,12 @@ async function alerts({ page, t, tap, shoot }) {
     window.phone.powerOn();
   });
   await page.evaluate(() => window.phone.openApp());
-  await page.getByText('Tax return').last().waitFor();
+  await page.getByText(t('alert.waiting', { count: 1 })).waitFor();
   await shoot('alarm-missed');
   await tap(t('scheduler.dismiss'));
   await tap(t('scheduler.dismiss'));
   await page.evaluate(() => window.phone.advanceTo('2027-05-14T08:00'));
+  await page.getByText(t('scheduler.snooze')).waitFor();
   await shoot('alarm');
   await tap(t('scheduler.dismiss'));
   await shoot('missed-card');

@@ -16,6 +16,8 @@ export const EVENT_TYPES = ['birthday', 'anniversary', 'name_day', 'obligation',
 export const RECURRENCES = ['none', 'daily', 'weekly', 'monthly', 'yearly'];
 export const REMINDER_MODES = ['notification', 'alarm'];
 
+export const DEFAULT_TIME = '09:00';
+
 export const NO_CONTACT = {
   contactId: null,
   contactName: null,

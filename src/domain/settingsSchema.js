@@ -1,6 +1,6 @@
 // The owner's settings, with their defaults.
 import { z } from 'zod/v3';
-import { reminderSchema, timeSchema } from './eventSchema';
+import { DEFAULT_TIME, reminderSchema, timeSchema } from './eventSchema';
 import { MAX_REMINDERS } from './limits';
 
 export const THEMES = ['system', 'light', 'dark'];
@@ -23,7 +23,7 @@ export const settingsSchema = z.object({
 export const DEFAULT_SETTINGS = {
   theme: 'system',
   language: null,
-  defaultTime: '09:00',
+  defaultTime: DEFAULT_TIME,
   alarmSound: 'morning_bells',
   autoImport: false,
   importReminders: null,

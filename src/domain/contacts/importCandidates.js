@@ -1,5 +1,6 @@
 // The contacts' dates as events to import, and which of them the owner already has or refused.
 import { writeDate } from '../dateText';
+import { DEFAULT_TIME } from '../eventSchema';
 import { toStoredNumber } from '../phoneNumbers';
 import { birthdaysOf, peopleIn } from './addressBook';
 import { cluesOfEvent, cluesOfExclusion, contactDateOf } from './clues';
@@ -29,7 +30,7 @@ function toEvent(person, date, contactPhone) {
   return {
     title: titleFor(person.name),
     ...date,
-    time: '09:00',
+    time: DEFAULT_TIME,
     recurrence: 'yearly',
     contactId: person.cards[0].id,
     contactName: person.name,

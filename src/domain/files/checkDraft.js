@@ -1,6 +1,5 @@
 // The last step for every entry read from a file: the app's own rules for an event.
-import { eventSchema, NO_CONTACT } from '../eventSchema';
-import { DEFAULT_SETTINGS } from '../settingsSchema';
+import { DEFAULT_TIME, eventSchema, NO_CONTACT } from '../eventSchema';
 
 const CAUSE_BY_MESSAGE = {
   titleMissing: 'noTitle',
@@ -17,7 +16,7 @@ export function checkDraft({ time, reminders, ...fields }) {
   const result = eventSchema.safeParse({
     ...NO_CONTACT,
     ...fields,
-    time: time ?? DEFAULT_SETTINGS.defaultTime,
+    time: time ?? DEFAULT_TIME,
     reminders: reminders ?? [],
   });
   if (!result.success) return { cause: causeOf(result.error.issues[0]) };

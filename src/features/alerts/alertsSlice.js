@@ -13,9 +13,17 @@ export const syncAlerts = createAsyncThunk('alerts/sync', async (_, { extra }) =
 
 export const alertsSlice = createSlice({
   name: 'alerts',
-  initialState: { syncFailed: false, ringing: [], missed: [], next: [], coveredUntil: null },
+  initialState: {
+    syncFailed: false,
+    ringing: [],
+    missed: [],
+    next: [],
+    coveredUntil: null,
+    answered: [],
+  },
   reducers: {
     alarmAnswered(state, { payload: id }) {
+      state.answered.push(...state.ringing.filter((alarm) => alarm.id === id));
       state.ringing = state.ringing.filter((alarm) => alarm.id !== id);
     },
     missedDismissed(state) {
@@ -24,7 +32,13 @@ export const alertsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(syncAlerts.fulfilled, (_, { payload }) => payload)
+      .addCase(syncAlerts.fulfilled, (state, { payload }) => {
+        // A sync that began before an answer still reports that alarm as ringing.
+        const isAnswered = ({ id, seq }) =>
+          state.answered.some((it) => it.id === id && it.seq === seq);
+        const ringing = payload.ringing.filter((alarm) => !isAnswered(alarm));
+        return { ...payload, ringing, answered: payload.ringing.filter(isAnswered) };
+      })
       .addCase(syncAlerts.rejected, (state) => {
         state.syncFailed = true;
       }),

@@ -1,39 +1,47 @@
 // A file's events as import candidates.
 import { nameKey } from '../../domain/contacts/people';
+import { DEFAULT_TIME } from '../../domain/eventSchema';
 import { toStoredNumber } from '../../domain/phoneNumbers';
 
-// A yearly date is the same one whether or not its first year is known.
-const keyOf = (name, { type, recurrence, year, month, day, time }) =>
-  [
-    nameKey(name),
-    type,
-    recurrence,
-    month,
-    day,
-    ...(recurrence === 'yearly' ? [] : [year, time]),
-  ].join();
+const keyOf = (name, { type, recurrence, month, day }) =>
+  [nameKey(name), type, recurrence, month, day].join();
 
-/** An event is `present` if the app, or an earlier row of the file, already has it. */
+/** A file may lack the year or the time that the app knows. */
+const agree = (inFile, inApp) =>
+  (inFile.year === inApp.year || inFile.year === null || inApp.year === null) &&
+  (inFile.time === inApp.time || inFile.time === DEFAULT_TIME);
+
+function indexByName(events) {
+  const index = new Map();
+  for (const event of events) {
+    for (const name of [event.title, event.contactName].filter(Boolean)) {
+      const key = keyOf(name, event);
+      if (!index.has(key)) index.set(key, []);
+      index.get(key).push(event);
+    }
+  }
+  return index;
+}
+
+/** An event is `present` if the app has it, or an earlier row of the file says just the same. */
 export function fileCandidates(fileEvents, currentEvents, regionCode) {
-  const yearsByKey = new Map();
-  function remember(name, event) {
-    const key = keyOf(name, event);
-    if (!yearsByKey.has(key)) yearsByKey.set(key, new Set());
-    yearsByKey.get(key).add(event.year);
-  }
-  function isKnown(event) {
-    const years = yearsByKey.get(keyOf(event.title, event));
-    return years !== undefined && (event.year === null || years.has(null) || years.has(event.year));
-  }
+  const inApp = indexByName(currentEvents);
+  const earlierRows = new Set();
 
-  for (const event of currentEvents) {
-    remember(event.title, event);
-    if (event.contactName) remember(event.contactName, event);
-  }
   return fileEvents.map((event) => {
-    const present = isKnown(event);
-    remember(event.title, event);
+    const key = keyOf(event.title, event);
     const contactPhone = event.contactPhone && toStoredNumber(event.contactPhone, regionCode);
+    const row = JSON.stringify([
+      key,
+      event.year,
+      event.time,
+      contactPhone,
+      event.notes,
+      event.reminders,
+    ]);
+    const present =
+      earlierRows.has(row) || (inApp.get(key) ?? []).some((known) => agree(event, known));
+    earlierRows.add(row);
     return { event: { ...event, contactPhone }, photoUri: null, present, excluded: false };
   });
 }

@@ -1,7 +1,7 @@
 // The editor's values. Year, recurrence and reminders are null until the owner sets them, and
 // until then follow the rest of the form.
 import { dayParts, toDay } from '../../../domain/days';
-import { isCelebration, NO_CONTACT } from '../../../domain/eventSchema';
+import { DEFAULT_TIME, isCelebration, NO_CONTACT } from '../../../domain/eventSchema';
 import { titleFor } from '../../../domain/contacts/people';
 import { startDay } from '../../../domain/occurrences';
 import { onTheDay } from '../../../domain/reminders';
@@ -16,7 +16,7 @@ export function newDraft(startsOn) {
     day: String(day),
     month,
     year: null,
-    time: '09:00',
+    time: DEFAULT_TIME,
     recurrence: null,
     notes: '',
     reminders: null,

@@ -24,8 +24,9 @@ export function UpcomingScreen({ gentleBanner }) {
   const addEvent = () => navigation.navigate('EventEditor');
   const notices = (
     <>
-      {problem ? <ProblemBanner check={problem} /> : gentleBanner}
+      {problem && <ProblemBanner check={problem} />}
       <MissedCard />
+      {!problem && gentleBanner}
     </>
   );
 
