@@ -27,6 +27,17 @@ export const readAlertHistory = (sql, since) =>
 
 export const writeAlerts = alertRows.write;
 
+/** Leaves a row that is already stored as it is. */
+export async function addAlerts(sql, rows) {
+  if (rows.length === 0) return;
+  const stored = await readAlerts(sql, `id ${IN_LIST}`, [JSON.stringify(rows.map(({ id }) => id))]);
+  const storedIds = new Set(stored.map(({ id }) => id));
+  await writeAlerts(
+    sql,
+    rows.filter(({ id }) => !storedIds.has(id)),
+  );
+}
+
 export const removeAlerts = (sql, ids) => alertRows.remove(sql, 'id', ids);
 
 export const acknowledgeAlerts = (sql, ids) =>

@@ -1,7 +1,9 @@
 // Events with their reminders. A deleted event stays, hidden, while it can be undone.
 import { nanoid } from 'nanoid';
+import { unsettledRows } from '../domain/alerts/overdue';
 import { momentOf } from '../domain/reminders';
 import { wallTimeReached } from '../domain/wallTime';
+import { addAlerts } from './alerts';
 import { IN_LIST, table } from './table';
 
 const eventRows = table('events', [
@@ -66,10 +68,22 @@ export async function countEvents(sql) {
 const timingOf = ({ year, month, day, recurrence }, reminder) =>
   [reminder.id, year, month, day, recurrence, momentOf(reminder)].join();
 
+/** A sync cannot work out what a removed or retimed reminder missed, so that is stored first. */
+function keepUnsettledAlerts(sql, previous, events, now) {
+  const timings = new Set(
+    events.flatMap((event) => event.reminders.map((it) => timingOf(event, it))),
+  );
+  const retired = previous
+    .flatMap((event) => event.reminders.map((reminder) => ({ event, reminder })))
+    .filter(({ event, reminder }) => !timings.has(timingOf(event, reminder)));
+  return addAlerts(sql, unsettledRows(retired, now));
+}
+
 /** A new or retimed reminder is settled through now, so that nothing earlier counts as missed. */
 export async function writeEvents(sql, events, now) {
   const ids = events.map((event) => event.id);
   const previous = await readStoredEvents(sql, `id ${IN_LIST}`, [JSON.stringify(ids)]);
+  await keepUnsettledAlerts(sql, previous, events, now);
   const settledBefore = new Map(
     previous.flatMap((event) =>
       event.reminders.map((it) => [timingOf(event, it), it.settledThrough]),

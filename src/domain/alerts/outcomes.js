@@ -1,10 +1,10 @@
 // Turns what the scheduler recorded into the history of each alert.
 import { DAY } from '../days';
-import { hasComeBy, wallTimeAt } from '../wallTime';
+import { wallTimeAt } from '../wallTime';
 import { alertIdParts } from './alertId';
 import { newRow } from './ledger';
 import { isOpen } from './mirror';
-import { HISTORY_DAYS, WRONG_CLOCK_GAP } from './timings';
+import { HISTORY_DAYS } from './timings';
 
 const ALARM_OUTCOMES = ['ringing', 'snoozed', 'unanswered', 'dismissed'];
 
@@ -13,12 +13,15 @@ export const isSounding = (outcome) => outcome === 'ringing' || outcome === 'sno
 /** Sync has called it missed, and the scheduler has not delivered it yet. */
 const isOwed = (row) => row.state === 'missed' && row.outcome === null;
 
+/** It was missed, and the owner hears of it only through a later notice of its reminder. */
+export const isSuperseded = (row) => row.state === 'missed' && row.outcome === 'superseded';
+
 /** It fell due, but the scheduler must still hold it. */
 export const isUnfinished = (row) =>
   isOwed(row) || (isOpen(row.outcome) && row.state !== 'acknowledged');
 
 export const belongsOnMissedCard = (row) =>
-  row.state === 'missed' && row.outcome !== 'superseded' && !isSounding(row.outcome);
+  row.state === 'missed' && !isSuperseded(row) && !isSounding(row.outcome);
 
 export const historyStart = (now) => wallTimeAt(now - HISTORY_DAYS * DAY);
 
@@ -40,22 +43,23 @@ export function recordOutcomes(ledger, outcomes) {
   }
 }
 
-/** Forgets what was settled under a clock that has since gone back, so that it is planned again. */
-export function reopenFuture(ledger, now) {
-  const hasCome = hasComeBy(now);
-  const farAhead = wallTimeAt(now + WRONG_CLOCK_GAP);
-  for (const row of ledger.rows()) {
-    const settledTooEarly = row.state !== 'scheduled' && row.fireAt > farAhead;
-    if (settledTooEarly || (isOwed(row) && !hasCome(row.fireAt))) ledger.remove(row.id);
-  }
-}
-
 export function pruneHistory(ledger, now) {
   const start = historyStart(now);
-  for (const row of ledger.rows()) {
-    if (row.state === 'scheduled' || row.fireAt >= start) continue;
+  const rows = ledger.rows();
+  const awaitingNotice = new Set(
+    rows.filter((row) => row.missed && isUnfinished(row)).map((row) => row.reminderId),
+  );
+
+  function isStillNeeded(row) {
+    if (row.missed && awaitingNotice.has(row.reminderId)) return true;
+    // Kept any longer, it could outlast the row that stood for it, and be owed again.
+    if (isSuperseded(row)) return false;
     const recentlyDelivered = row.deliveredAt > now - HISTORY_DAYS * DAY;
-    if (!recentlyDelivered && !isUnfinished(row) && !belongsOnMissedCard(row))
-      ledger.remove(row.id);
+    return recentlyDelivered || isUnfinished(row) || belongsOnMissedCard(row);
+  }
+
+  for (const row of rows) {
+    const isOld = row.state !== 'scheduled' && row.fireAt < start;
+    if (isOld && !isStillNeeded(row)) ledger.remove(row.id);
   }
 }

@@ -1,28 +1,35 @@
 // Settles the alerts that no scheduler is going to: refused, lost, or beyond its capacity.
 import { nextFiring } from '../reminders';
-import { hasComeBy, wallTimeReached } from '../wallTime';
+import { hasComeBy } from '../wallTime';
+import { rewindMarks } from './clockSetBack';
 import { rowFor } from './ledger';
 import { bySoonest } from './mirror';
 import { historyStart } from './outcomes';
 import { LATE_AFTER } from './timings';
 
-function firingsAfter(after, event, reminder, isOverdue) {
-  const firings = [];
+/**
+ * A reminder's alerts that have fallen due since `after`, oldest first. Of those too old for the
+ * history, only two get a new row: the latest, whose notice stands for the others, and the first,
+ * which shows where to start again if the clock turns out to be wrong.
+ */
+function dueRows(after, { event, reminder, isDue, since, hasRow }) {
+  const rows = [];
   let firing = nextFiring(event, reminder, after);
-  while (firing !== null && isOverdue(firing.fireAt)) {
-    firings.push(firing);
+  while (firing !== null && isDue(firing.fireAt)) {
+    rows.push(rowFor(event, reminder, firing));
     firing = nextFiring(event, reminder, firing.fireAt);
   }
-  return firings;
+  const tooOld = rows.filter((row) => row.fireAt < since && !hasRow(row.id));
+  const leftOut = new Set(tooOld.slice(1, -1));
+  return rows.filter((row) => !leftOut.has(row));
 }
 
-/** Those that the history would list or, if all are older, the latest one. */
-function overdueFirings(event, reminder, since, isOverdue) {
-  const { settledThrough } = reminder;
-  if (settledThrough >= since) return firingsAfter(settledThrough, event, reminder, isOverdue);
-  const recent = firingsAfter(since, event, reminder, isOverdue);
-  if (recent.length > 0) return recent;
-  return firingsAfter(settledThrough, event, reminder, isOverdue).slice(-1);
+/** Rows for what fell due since these `{ event, reminder }` were last settled, for a later sync. */
+export function unsettledRows(sources, now) {
+  const search = { isDue: hasComeBy(now), since: historyStart(now), hasRow: () => false };
+  return sources.flatMap((source) =>
+    dueRows(source.reminder.settledThrough, { ...source, ...search }),
+  );
 }
 
 function markMissed(ledger, rows, now) {
@@ -36,16 +43,15 @@ function markMissed(ledger, rows, now) {
 /** Returns the new `settledThrough` of each reminder whose mark has moved, by reminder id. */
 export function settleOverdue(ledger, { events, heldIds, now }) {
   const isOverdue = hasComeBy(now - LATE_AFTER - 1);
-  const reached = wallTimeReached(now);
   const since = historyStart(now);
-  const marks = new Map();
+  const marks = rewindMarks(ledger, events, now);
   for (const event of events) {
     for (const reminder of event.reminders) {
-      // The clock went back: what lies between is ahead again.
-      if (reminder.settledThrough > reached) marks.set(reminder.id, reached);
-      for (const firing of overdueFirings(event, reminder, since, isOverdue)) {
-        ledger.update(rowFor(event, reminder, firing));
-        marks.set(reminder.id, firing.fireAt);
+      const after = marks.get(reminder.id) ?? reminder.settledThrough;
+      const rows = dueRows(after, { event, reminder, isDue: isOverdue, since, hasRow: ledger.has });
+      for (const row of rows) {
+        ledger.update(row);
+        marks.set(reminder.id, row.fireAt);
       }
     }
   }

@@ -1,6 +1,7 @@
 // The decisions of one sync: store what happened, settle what is overdue, and only then plan.
 import { dayOf, hasComeBy, wallTimeAt } from '../wallTime';
-import { isUnfinished, pruneHistory, recordOutcomes, reopenFuture } from './outcomes';
+import { oweLatestMisses, reopenFuture } from './clockSetBack';
+import { isUnfinished, pruneHistory, recordOutcomes } from './outcomes';
 import { settleOverdue } from './overdue';
 import { planAlerts } from './plan';
 
@@ -17,8 +18,9 @@ export function reconcile(ledger, { storedEvents, heldIds, outcomes, capacity, n
     ledger,
     outcomes.filter((outcome) => storedIds.has(outcome.eventId)),
   );
-  reopenFuture(ledger, now);
+  reopenFuture(ledger, { heldIds, outcomes, now });
   const marks = settleOverdue(ledger, { events, heldIds, now });
+  oweLatestMisses(ledger);
   pruneHistory(ledger, now);
 
   const sources = events.flatMap((event) =>

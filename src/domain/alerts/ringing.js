@@ -17,6 +17,9 @@ const LONGEST_CLOCK_SHIFT = 2 * HOUR;
 
 export const byQueueOrder = (a, b) => a.ringAt - b.ringAt || bySoonest(a, b);
 
+const wasNeverShown = ({ status, deliveredAt }) =>
+  status === 'superseded' || (status === 'blocked' && deliveredAt === null);
+
 /**
  * One wake-up of a scheduler. Running it again with the journal it returns changes nothing.
  *
@@ -40,9 +43,12 @@ class WakeUp {
   constructor(mirror, journal, phone) {
     // A record further ahead than this was made under a wrong clock, and is forgotten.
     const horizon = wallTimeAt(phone.now + WRONG_CLOCK_GAP);
+    this.hasCome = hasComeBy(phone.now);
     this.records = new Map();
     for (const record of outcomesOf(mirror, journal)) {
-      if (record.fireAt <= horizon) this.records.set(record.id, record);
+      // An alert that nobody saw is no longer missed once its time is ahead again.
+      const stands = wasNeverShown(record) ? this.hasCome(record.fireAt) : record.fireAt <= horizon;
+      if (stands) this.records.set(record.id, record);
     }
     this.near = new Map();
     for (const alert of mirror.alerts) {
@@ -134,11 +140,9 @@ class WakeUp {
 
   deliverDue() {
     const { now } = this.phone;
-    const hasCome = hasComeBy(now);
     const due = [...this.near.values()].filter(
       (alert) =>
-        (!this.records.has(alert.id) || this.isBlocked(alert)) &&
-        hasCome(alert.fireAt) &&
+        (this.records.has(alert.id) ? this.isBlocked(alert) : this.hasCome(alert.fireAt)) &&
         this.earliestStart(alert, now) <= now,
     );
     const missed = new Set(due.filter((alert) => this.isMissed(alert)));

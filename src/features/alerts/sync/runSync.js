@@ -50,14 +50,18 @@ function ringingAlarms({ outcomes, wantedIds, ledger, eventsById, alertFor, word
   return outcomes
     .filter(({ id, status }) => status === 'ringing' && (wantedIds.has(id) || isTestAlert(id)))
     .sort(byQueueOrder)
-    .map(({ id, eventId, missed }) => {
+    .map(({ id, eventId, seq, missed }) => {
       const alert = isTestAlert(id)
         ? testAlert(wording, 'alarm', now)
         : alertFor(ledger.get(id), eventsById.get(eventId));
       const title = missed ? alert.missedTitle : alert.title;
-      return { id, eventId, title, body: missed ? alert.missedBody : alert.body };
+      return { id, eventId, seq, title, body: missed ? alert.missedBody : alert.body };
     });
 }
+
+/** A deleted event's misses stay off the card, so that an undo finds them unread. */
+const missedAlerts = ({ ledger, eventsById }) =>
+  ledger.rows().filter((row) => belongsOnMissedCard(row) && !eventsById.get(row.eventId).deleted);
 
 /** Returns what the screens show. A failed handover is reported, and retried by the next run. */
 export async function runSync(services) {
@@ -81,7 +85,7 @@ export async function runSync(services) {
   return {
     syncFailed,
     ringing: ringingAlarms(run),
-    missed: run.ledger.rows().filter(belongsOnMissedCard),
+    missed: missedAlerts(run),
     next: run.plan.rows.slice(0, NEXT_ALERTS_SHOWN),
     coveredUntil: run.plan.coveredUntil,
   };
