@@ -9,13 +9,14 @@ import { Ripples } from './Ripples';
 /** Each action is `{ label, onPress }`, and the first is the main one. */
 export function Message({ header, icon, title, body, actions = [], children }) {
   const { colors } = useTheme();
+  const emblemSize = children ? 136 : 184;
   return (
     <ScrollView contentContainerStyle={styles.scroll} keyboardShouldPersistTaps="handled">
       {header}
       <View style={styles.middle}>
         <View style={styles.words}>
-          <Ripples size={184}>
-            <Avatar icon={icon} size={96} />
+          <Ripples size={emblemSize}>
+            <Avatar icon={icon} size={emblemSize * 0.52} />
           </Ripples>
           <Text
             variant="titleLarge"

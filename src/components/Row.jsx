@@ -4,6 +4,9 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { font } from '../theme/fonts';
 import { space, TOUCH_TARGET } from '../theme/tokens';
 
+const ROW_HEIGHT = 64;
+const TWO_LINES = 44;
+
 /** `end` is part of the row. `action` is a control beside it, which a screen reader reaches apart. */
 export function Row({
   icon,
@@ -72,7 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  tall: { minHeight: 64 },
+  tall: { paddingVertical: (ROW_HEIGHT - TWO_LINES) / 2 },
   afterIcon: { marginLeft: space.xs },
   besideAction: { paddingRight: space.xs },
   action: { marginRight: space.xs, maxWidth: '40%' },

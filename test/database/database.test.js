@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readAlerts } from '../../src/database/alerts';
 import { readOwnerData, replaceOwnerData } from '../../src/database/backups';
 import { createDatabase } from '../../src/database/createDatabase';

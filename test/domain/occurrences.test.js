@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { nextOccurrences, yearsOn } from '../../src/domain/occurrences';
 
 const event = (recurrence, year, month, day) => ({ recurrence, year, month, day });

@@ -14,10 +14,10 @@ export const healthSlice = createSlice({
 export const { healthRead } = healthSlice.actions;
 export const selectHealth = healthSlice.selectSlice;
 
-/** Sync counts as one more check, so that its failure shows wherever the others do. */
+/** A failed sync counts as one more failed check, so that it shows wherever those do. */
 export const selectChecks = createSelector([selectHealth, selectSyncFailed], (health, failed) => ({
   ...health.checks,
-  sync: !failed,
+  ...(failed && { sync: false }),
 }));
 
 export const selectProblems = createSelector([selectChecks], findProblems);

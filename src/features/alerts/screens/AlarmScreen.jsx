@@ -1,6 +1,6 @@
 // A ringing alarm. It stays mounted from one queued alarm to the next, so there is one sound.
-import { useEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
@@ -29,6 +29,28 @@ function useRingingTone() {
   }, [reportError, tone, tones]);
 }
 
+/** Takes whatever room the words and buttons leave. */
+function RingingPicture({ event }) {
+  const [size, setSize] = useState(0);
+  const fit = ({ nativeEvent: { layout } }) => setSize(Math.min(288, layout.width, layout.height));
+
+  return (
+    <View onLayout={fit} style={styles.room}>
+      {size > 0 && (
+        <View style={[StyleSheet.absoluteFill, styles.picture]}>
+          <Ripples size={size} beat={700}>
+            {event ? (
+              <EventAvatar event={event} tone="primary" size={size / 2} />
+            ) : (
+              <Avatar icon="alarm" size={size / 2} />
+            )}
+          </Ripples>
+        </View>
+      )}
+    </View>
+  );
+}
+
 export function AlarmScreen({ alarm, waitingCount }) {
   const { t, format } = useWording();
   const { haptics, reportError } = useServices();
@@ -38,7 +60,6 @@ export function AlarmScreen({ alarm, waitingCount }) {
   const time = useClock((now) => timeOf(wallTimeAt(now)));
   // A test alarm has no event.
   const event = useSelector(selectEventsById)[alarm.eventId];
-  const ripplesSize = Math.min(288, useWindowDimensions().height * 0.34);
 
   useRingingTone();
   useBackButton();
@@ -68,15 +89,7 @@ export function AlarmScreen({ alarm, waitingCount }) {
           {alarm.title}
         </Text>
         <Hint style={styles.body}>{alarm.body}</Hint>
-        <View style={styles.picture}>
-          <Ripples size={ripplesSize} beat={700}>
-            {event ? (
-              <EventAvatar event={event} tone="primary" size={ripplesSize / 2} />
-            ) : (
-              <Avatar icon="alarm" size={ripplesSize / 2} />
-            )}
-          </Ripples>
-        </View>
+        <RingingPicture event={event} />
         {waitingCount > 0 && <Hint>{t('alert.waiting', { count: waitingCount })}</Hint>}
       </ScrollView>
       <View style={styles.buttons}>
@@ -112,7 +125,8 @@ const styles = StyleSheet.create({
   time: { fontSize: 64, lineHeight: 76, marginTop: 2 * space.xl, marginBottom: space.sm },
   centred: { textAlign: 'center' },
   body: { fontSize: 16, lineHeight: 24, textAlign: 'center' },
-  picture: { flexGrow: 1, justifyContent: 'center' },
+  room: { flexGrow: 1, alignSelf: 'stretch', minHeight: 96 },
+  picture: { alignItems: 'center', justifyContent: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, padding: space.xl },
   secondary: { flexGrow: 1, minHeight: 56 },
   dismiss: { width: '100%', marginTop: space.xs },

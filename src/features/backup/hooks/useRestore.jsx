@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { Busy } from '../../../components/Loading';
 import { Prompt } from '../../../components/Prompt';
 import { readReplacedData } from '../../../database/backups';
 import { readBackup } from '../../../domain/files/backup';
@@ -24,6 +25,7 @@ export function useRestore() {
   const { attemptFile, refusalPrompt } = useFileAttempt(t('backup.unreadable'));
   const eventCount = useSelector(selectEvents).length;
   const [backup, setBackup] = useState(null);
+  const [restoring, setRestoring] = useState(false);
   const close = () => setBackup(null);
 
   async function pickBackup() {
@@ -35,7 +37,8 @@ export function useRestore() {
 
   async function restore() {
     close();
-    await dispatch(restoreData(backup));
+    setRestoring(true);
+    await dispatch(restoreData(backup)).finally(() => setRestoring(false));
     navigation.navigate('Restored');
   }
 
@@ -64,6 +67,6 @@ export function useRestore() {
   return {
     pickBackup: () => attemptFile(pickBackup()),
     undoLastRestore: () => attempt(database.transaction(readReplacedData).then(setBackup)),
-    overlay: confirmation ?? refusalPrompt,
+    overlay: restoring ? <Busy /> : (confirmation ?? refusalPrompt),
   };
 }

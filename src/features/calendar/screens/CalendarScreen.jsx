@@ -1,6 +1,6 @@
 // A month, and the events of the chosen day.
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { AddButton } from '../../../components/AddButton';
@@ -21,6 +21,7 @@ import { eventsByDay, openingDay } from '../domain/month';
 export function CalendarScreen({ navigation }) {
   const { t, format } = useWording();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < 380;
   const events = useSelector(selectEvents);
   // Null follows today, also past midnight.
   const [tappedDay, setTappedDay] = useState(null);
@@ -46,7 +47,11 @@ export function CalendarScreen({ navigation }) {
           style={styles.monthButton}
         >
           <View style={styles.month}>
-            <Text variant="titleLarge" maxFontSizeMultiplier={1.2} style={styles.title}>
+            <Text
+              variant={isNarrow ? 'titleMedium' : 'titleLarge'}
+              maxFontSizeMultiplier={1.2}
+              style={styles.title}
+            >
               {title}
             </Text>
             <Icon source="menu-down" size={22} />

@@ -1,5 +1,6 @@
 // The grouped events, under the search field and the type filter.
 import { useMemo, useState } from 'react';
+import { AddButton } from '../../../components/AddButton';
 import { Chips } from '../../../components/Chips';
 import { List } from '../../../components/List';
 import { Message } from '../../../components/Message';
@@ -15,7 +16,7 @@ import { UpcomingEntry } from './UpcomingEntry';
 const textOf = ({ event }) => `${event.title} ${event.contactName ?? ''} ${event.notes}`;
 const isGroupName = (item) => typeof item === 'string';
 
-export function UpcomingList({ events, header }) {
+export function UpcomingList({ events, header, onAdd }) {
   const { t, locale } = useWording();
   const today = useToday();
   const [query, setQuery] = useState('');
@@ -45,7 +46,10 @@ export function UpcomingList({ events, header }) {
           icon="magnify"
           title={t('upcoming.noMatchTitle')}
           body={t('upcoming.noMatchBody')}
-          actions={[{ label: t('upcoming.showAll'), onPress: showAll }]}
+          actions={[
+            { label: t('upcoming.showAll'), onPress: showAll },
+            { label: t('upcoming.add'), onPress: onAdd },
+          ]}
         />
       ) : (
         <List
@@ -62,6 +66,7 @@ export function UpcomingList({ events, header }) {
           }
         />
       )}
+      {items.length > 0 && <AddButton onPress={onAdd} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 // Everything about one event, with the ways to greet its person.
-import { Text, useTheme } from 'react-native-paper';
 import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { HeroScreen } from '../../../components/HeroScreen';
 import { Message } from '../../../components/Message';
@@ -10,17 +10,11 @@ import { Section } from '../../../components/Section';
 import { nextOccurrences, startDay } from '../../../domain/occurrences';
 import { useToday } from '../../../hooks/useClock';
 import { useServices } from '../../../hooks/useServices';
-import {
-  countdown,
-  enteredDate,
-  listFacts,
-  relativeDay,
-  timePhrase,
-  yearsPhrase,
-} from '../../../i18n/phrases';
+import { countdown, enteredDate, listFacts, relativeDay } from '../../../i18n/phrases';
 import { useWording } from '../../../i18n/WordingProvider';
 import { space } from '../../../theme/tokens';
 import { ContactRow, GreetingStrip, pictureOf } from '../../contact-link';
+import { NextDates } from '../components/NextDates';
 import { ReminderRow } from '../components/ReminderRow';
 import { selectEventsById } from '../eventsSlice';
 import { useDeleteEvent } from '../hooks/useDeleteEvent';
@@ -30,7 +24,6 @@ const DATES_SHOWN = 3;
 function EventDetail({ event, navigation }) {
   const wording = useWording();
   const { t, format } = wording;
-  const { colors } = useTheme();
   const { photos } = useServices();
   const today = useToday();
   const deleteEvent = useDeleteEvent();
@@ -61,21 +54,7 @@ function EventDetail({ event, navigation }) {
       ]}
     >
       <GreetingStrip event={event} />
-      {days.length > 0 && (
-        <Section title={t('detail.nextDates')}>
-          {days.map((day) => (
-            <Row
-              key={day}
-              title={format.fullDay(day)}
-              end={
-                <Text variant="bodyLarge" style={{ color: colors.onSurfaceVariant }}>
-                  {yearsPhrase(wording, event, day) ?? timePhrase(wording, event)}
-                </Text>
-              }
-            />
-          ))}
-        </Section>
-      )}
+      {days.length > 0 && <NextDates event={event} days={days} />}
       <Section title={t('detail.reminders')}>
         {event.reminders.map((reminder) => (
           <ReminderRow key={reminder.id} reminder={reminder} event={event} />

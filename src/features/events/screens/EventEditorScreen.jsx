@@ -97,6 +97,6 @@ export function EventEditorScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  save: { marginRight: space.md },
+  save: { minWidth: 80, marginRight: space.md },
   content: { paddingBottom: space.xl },
 });

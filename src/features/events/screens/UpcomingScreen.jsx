@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { AddButton } from '../../../components/AddButton';
 import { Message } from '../../../components/Message';
 import { TabScreen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
@@ -48,10 +47,7 @@ export function UpcomingScreen({ gentleBanner }) {
           ]}
         />
       ) : (
-        <>
-          <UpcomingList events={events} header={notices} />
-          <AddButton onPress={addEvent} />
-        </>
+        <UpcomingList events={events} header={notices} onAdd={addEvent} />
       )}
     </TabScreen>
   );
