@@ -39,6 +39,7 @@ export function createFakeAlertScheduler({
   let bootedAt = 0;
   let failing = false;
   let launchTap = null;
+  let staged = stageChanges(write);
 
   function wakeUp(action) {
     if (!fake.isOn) return;
@@ -75,13 +76,18 @@ export function createFakeAlertScheduler({
     fake.ringing = queue;
   }
 
+  async function write(changes) {
+    if (failing) throw new Error('The scheduler is unreachable');
+    fake.writes += 1;
+    mirror = applyChanges(mirror, journal, changes);
+    wakeUp();
+  }
+
   const fake = {
-    ...stageChanges(async (changes) => {
-      if (failing) throw new Error('The scheduler is unreachable');
-      fake.writes += 1;
-      mirror = applyChanges(mirror, journal, changes);
-      wakeUp();
-    }),
+    schedule: (alert) => staged.schedule(alert),
+    cancel: (id) => staged.cancel(id),
+    cancelAll: () => staged.cancelAll(),
+    commit: (details) => staged.commit(details),
     hasOwnAlarmScreen: false,
     capacity: async () => capacity,
     pendingIds: async () => pendingIdsOf(mirror, journal),
@@ -145,6 +151,10 @@ export function createFakeAlertScheduler({
       fake.isOn = true;
       bootedAt = clock.now();
       wakeUp();
+    },
+    /** Changes wait for their commit in the app's memory, so they die with it. */
+    dropStaged() {
+      staged = stageChanges(write);
     },
     loseAlerts() {
       mirror = { ...mirror, alerts: [] };
