@@ -79,7 +79,7 @@ export function createFakeAlertScheduler({
   async function write(changes) {
     if (failing) throw new Error('The scheduler is unreachable');
     fake.writes += 1;
-    mirror = applyChanges(mirror, journal, changes);
+    mirror = applyChanges(mirror, journal, changes, clock.now());
     wakeUp();
   }
 

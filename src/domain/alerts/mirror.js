@@ -2,7 +2,7 @@
 // The journal holds one record for each alert that has fallen due, until the app has read it.
 import { compareText } from '../text';
 
-export const EMPTY_MIRROR = { alerts: [], presentation: null, readThrough: 0 };
+export const EMPTY_MIRROR = { alerts: [], presentation: null, readThrough: 0, committedAt: 0 };
 export const EMPTY_JOURNAL = { records: [], lastSeq: 0, zone: null, ringingUntil: null };
 
 const OPEN_STATUSES = new Set(['ringing', 'snoozed', 'unanswered', 'blocked']);
@@ -30,7 +30,7 @@ export function pendingIdsOf(mirror, journal) {
 }
 
 /** A finished alert leaves the mirror in the same write that lets its record be pruned. */
-export function applyChanges(mirror, journal, changes) {
+export function applyChanges(mirror, journal, changes, now) {
   const readThrough = Math.max(mirror.readThrough, changes.readThrough);
   const read = finishedRecords(mirror, journal).filter((record) => record.seq <= readThrough);
   const leaving = new Set([
@@ -42,5 +42,6 @@ export function applyChanges(mirror, journal, changes) {
     alerts: [...staying, ...changes.schedule].sort(bySoonest),
     presentation: changes.presentation,
     readThrough,
+    committedAt: now,
   };
 }

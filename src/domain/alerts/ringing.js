@@ -28,7 +28,7 @@ const wasNeverShown = ({ status, deliveredAt }) =>
  * Returns the new journal, the notices to post, the alarm queue and when to wake next.
  */
 export function wake(mirror, journal, phone, action = null) {
-  const wakeUp = new WakeUp(mirror, journal, phone);
+  const wakeUp = new WakeUp(mirror, journal, phone, action);
   wakeUp.resumeSnoozes();
   if (action?.id) wakeUp.answer(action);
   wakeUp.requeueAfterRestart();
@@ -40,19 +40,19 @@ export function wake(mirror, journal, phone, action = null) {
 }
 
 class WakeUp {
-  constructor(mirror, journal, phone) {
-    // A record further ahead than this was made under a wrong clock, and is forgotten.
-    const horizon = wallTimeAt(phone.now + WRONG_CLOCK_GAP);
+  constructor(mirror, journal, phone, action) {
+    this.horizon = wallTimeAt(phone.now + WRONG_CLOCK_GAP);
+    this.clockTrustedFrom = mirror.committedAt - WRONG_CLOCK_GAP;
+    // An opened app plans by the clock as it is, and would take a kept record for a delivery.
+    this.clockIsFarBack = phone.now < this.clockTrustedFrom && action?.type !== 'open';
     this.hasCome = hasComeBy(phone.now);
     this.records = new Map();
     for (const record of outcomesOf(mirror, journal)) {
-      // An alert that nobody saw is no longer missed once its time is ahead again.
-      const stands = wasNeverShown(record) ? this.hasCome(record.fireAt) : record.fireAt <= horizon;
-      if (stands) this.records.set(record.id, record);
+      if (this.stands(record)) this.records.set(record.id, record);
     }
     this.near = new Map();
     for (const alert of mirror.alerts) {
-      if (alert.fireAt > horizon) break;
+      if (alert.fireAt > this.horizon) break;
       this.near.set(alert.id, alert);
     }
     this.mirror = mirror;
@@ -62,6 +62,13 @@ class WakeUp {
     this.travelled = journal.zone !== null && journal.zone !== phone.zone;
     this.quietUntil = phone.appOpen ? phone.now : phone.bootedAt + QUIET_AFTER_BOOT;
     this.notices = [];
+  }
+
+  stands(record) {
+    // A record so far ahead was made under a wrong clock, unless the clock is wrong now.
+    if (record.fireAt > this.horizon) return this.clockIsFarBack;
+    // An alert that nobody saw is no longer missed once its time is ahead again.
+    return !wasNeverShown(record) || this.hasCome(record.fireAt);
   }
 
   record({ id, eventId, fireAt }, changes) {
@@ -77,6 +84,11 @@ class WakeUp {
 
   ringsAloud(alert) {
     return alert.mode === 'alarm' && this.phone.canRing;
+  }
+
+  canShow(alert) {
+    const { appOpen, canNotify, canShowAlarms } = this.phone;
+    return this.ringsAloud(alert) ? canShowAlarms || appOpen : canNotify;
   }
 
   earliestStart(alert, dueAt) {
@@ -161,16 +173,16 @@ class WakeUp {
   }
 
   isMissed(alert) {
+    if (this.isBlocked(alert) || !this.canShow(alert)) return true;
     const { now, bootedAt } = this.phone;
     const dueAt = instantOf(alert.fireAt);
     const jumpedOver = this.travelled && dueAt < now;
-    return this.isBlocked(alert) || jumpedOver || dueAt < bootedAt || now - dueAt > LATE_AFTER;
+    return jumpedOver || dueAt < bootedAt || now - dueAt > LATE_AFTER;
   }
 
   deliver(alert, missed) {
-    const { now, appOpen, canNotify, canShowAlarms } = this.phone;
-    const canShow = this.ringsAloud(alert) ? canShowAlarms || appOpen : canNotify;
-    if (!canShow) {
+    const { now } = this.phone;
+    if (!this.canShow(alert)) {
       if (!this.isBlocked(alert)) {
         this.record(alert, { status: 'blocked', missed: true, ringAt: null });
       }
@@ -187,7 +199,8 @@ class WakeUp {
   }
 
   nextDueAt() {
-    let soonest = Infinity;
+    // A clock that runs all the way up to the last commit was right, so the kept records must go.
+    let soonest = this.clockIsFarBack ? this.clockTrustedFrom : Infinity;
     for (const { id, ringAt } of this.held('snoozed')) {
       soonest = Math.min(soonest, this.earliestStart(this.near.get(id), ringAt));
     }

@@ -127,7 +127,7 @@ export function createIosScheduler({
   async function write(changes) {
     const { mirror, journal } = await saved.read();
     await saved.update({
-      mirror: applyChanges(mirror, journal, changes),
+      mirror: applyChanges(mirror, journal, changes, clock.now()),
       // After a lost journal, new records must still be numbered above those the app has read.
       journal: { ...journal, lastSeq: Math.max(journal.lastSeq, changes.readThrough) },
     });

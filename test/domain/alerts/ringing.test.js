@@ -198,6 +198,14 @@ describe('permissions', () => {
     expect(wakeAt(at('09:01')).notices).toEqual(['a missed']);
   });
 
+  test('waking again changes nothing after a second alert is blocked', () => {
+    const wakeAt = holding(notification(), notification({ id: 'b', fireAt: '2027-01-08T09:00' }));
+    wakeAt(at('09:00'), BLOCKED);
+    const { journal } = wakeAt(at('09:00', '08'), BLOCKED);
+
+    expect(wakeAt(at('09:00', '08'), BLOCKED).journal).toEqual(journal);
+  });
+
   test('with notifications blocked, an alarm still rings in the open app', () => {
     expect(holding(alarm())(at('09:00'), { ...BLOCKED, appOpen: true }).ringing).toEqual([
       'a on time',
