@@ -92,6 +92,13 @@ test('only the alarm screen shows over the lock screen', async () => {
   expect(overLock.map(shortName)).toEqual(['AlarmActivity']);
 });
 
+test('every notification is built by Channel, whose group keeps it audible on Android 16', () => {
+  const builders = kotlin.filter(({ text }) => /Notification(Compat)?\.Builder\(/.test(text));
+  expect(builders).toMatchObject([
+    { base: 'Channel.kt', text: expect.stringContaining('.setGroup(') },
+  ]);
+});
+
 test.each([
   'LOCKED_BOOT_COMPLETED',
   'BOOT_COMPLETED',
