@@ -1,5 +1,5 @@
 // What the scheduler was last given. It is marked unknown while a handover is under way.
-import { IN_LIST, singleRow } from './table';
+import { IN_LIST, PARSED_ROWS, singleRow } from './table';
 
 const handoverRow = singleRow('handover', { presentation: null });
 
@@ -14,8 +14,9 @@ export async function beginHandover(sql, alertIds) {
 
 export async function finishHandover(sql, handed, presentation) {
   await sql.runAsync(
-    `UPDATE alerts SET edition = value ->> 1, osNotificationId = value ->> 2
-     FROM json_each(?) WHERE alerts.id = value ->> 0`,
+    `WITH ${PARSED_ROWS}
+     UPDATE alerts SET edition = value ->> 1, osNotificationId = value ->> 2
+     FROM parsed WHERE alerts.id = value ->> 0`,
     [
       JSON.stringify(
         handed.map(({ id, edition, osNotificationId }) => [id, edition, osNotificationId]),

@@ -2,6 +2,10 @@
 
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+// Parses each row once, instead of once for each of its columns.
+export const PARSED_ROWS =
+  'parsed AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
+
 export function table(name, columns) {
   const asObject = columns.map((column) => `'${column}', ${column}`).join(', ');
   const fromArray = columns.map((_, index) => `value ->> ${index}`).join(', ');
@@ -20,7 +24,8 @@ export function table(name, columns) {
       if (rows.length === 0) return;
       // Without a WHERE, SQLite would read ON CONFLICT as the start of a join.
       await sql.runAsync(
-        `INSERT INTO ${name} (${columns}) SELECT ${fromArray} FROM json_each(?) WHERE true
+        `WITH ${PARSED_ROWS}
+       INSERT INTO ${name} (${columns}) SELECT ${fromArray} FROM parsed WHERE true
          ON CONFLICT DO UPDATE SET ${overwrite}`,
         [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
       );

@@ -53,10 +53,11 @@ export const followPhone = () => (dispatch, _, services) => {
   const { alertScheduler, clock, lifecycle, phoneLocale, reportError } = services;
   let zone = clock.zone();
 
-  function catchUp() {
+  async function catchUp() {
     alertScheduler.catchUp().catch(reportError);
+    // Each of these asks for a sync. Arriving together, they share one.
+    await dispatch(readHealth()).catch(reportError);
     dispatch(phoneLocaleRead(phoneLocale.read()));
-    dispatch(readHealth()).catch(reportError);
   }
 
   function checkZone() {

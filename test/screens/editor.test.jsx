@@ -52,7 +52,7 @@ describe('saving', () => {
   test('a failed write shows an error and keeps what was typed', async () => {
     const phone = await startNewEvent();
     phone.sqlite.beforeStatement = (statement) => {
-      if (statement.startsWith('INSERT INTO reminders')) throw new Error('disk is full');
+      if (statement.includes('INSERT INTO reminders')) throw new Error('disk is full');
     };
 
     await press('Save');

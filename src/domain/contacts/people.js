@@ -23,7 +23,7 @@ export const wordsOf = (name) => fold(name).split(WORD_BREAKS).filter(Boolean);
 /** Ignores case, accents, punctuation and the order of words. */
 export const nameKey = (name) => wordsOf(name).sort().join(' ') || name.trim();
 
-export const digitsOf = (number) => number.normalize('NFKC').replace(/\D/g, '');
+const digitsOf = (number) => number.normalize('NFKC').replace(/\D/g, '');
 
 export const numberKey = (number) => digitsOf(number).slice(-KEY_DIGITS) || number.trim();
 

@@ -26,8 +26,19 @@ function contactOf(event, { t, locale }, photos) {
   };
 }
 
-/** Returns `alertFor(row, event)`, which words what an event's alerts share only once. */
-export function createAlertWriter(wording, photos) {
+/** Thousands of alerts share a few phrases, and translating is the slowest part of wording one. */
+function remembering(t) {
+  const phrases = new Map();
+  return (key, values) => {
+    const request = key + JSON.stringify(values);
+    if (!phrases.has(request)) phrases.set(request, t(key, values));
+    return phrases.get(request);
+  };
+}
+
+/** Returns `alertFor(row, event)`, which words what alerts share only once. */
+export function createAlertWriter({ t, format, locale }, photos) {
+  const wording = { t: remembering(t), format, locale };
   const sharedByEvent = new Map();
 
   function sharedBy(event) {
