@@ -2,12 +2,26 @@ import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 import { MINUTE } from '../domain/days';
 
+let released = Promise.resolve();
+
 export const clock = {
   now: () => Date.now(),
   zone: () => getCalendars()[0].timeZone,
 
   /** Hermes keeps the time zone it started in, so only a reload makes Date follow a new one. */
-  adoptZone: () => reloadAppAsync(),
+  async adoptZone() {
+    await released;
+    await reloadAppAsync();
+  },
+
+  /** Puts that reload off until the function that it returns is called. */
+  holdZone() {
+    let release;
+    released = new Promise((resolve) => {
+      release = resolve;
+    });
+    return release;
+  },
 
   /** Calls back as each minute begins. */
   onTick(listener) {

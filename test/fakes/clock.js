@@ -15,6 +15,7 @@ export function createFakeClock(startAt = '2027-01-07T08:00') {
     onTick: ticks.add,
     // Node and browsers follow a new zone by themselves.
     adoptZone: async () => {},
+    holdZone: () => () => {},
 
     tick: ticks.notify,
     set(time) {
