@@ -30,6 +30,6 @@ export function FieldError({ children }) {
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 56 },
+  text: { minHeight: 54 },
   outline: { borderRadius: radius.field },
 });

@@ -5,6 +5,7 @@ import {
   press,
   relaunch,
   search,
+  setTextScale,
   startApp,
   storedEvents,
   waitUntil,
@@ -74,6 +75,14 @@ describe('the list', () => {
     });
 
     expect(screen.getByText('Fri, Jan 8 · 5:00 PM')).toBeOnTheScreen();
+  });
+
+  test('with text at 200%, a row keeps to one column', async () => {
+    setTextScale(2);
+
+    await startApp({ events: [aBirthday()] });
+
+    expect(screen.getByText('Fri 14 May · turns 67 · in 127 days')).toBeOnTheScreen();
   });
 
   test('a screen reader hears a row as one sentence', async () => {

@@ -1,5 +1,6 @@
 // The whole App on a fake phone, and what an owner can do to either.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import App from '../../App';
 import { writeEvents } from '../../src/database/events';
 import { updateSettings } from '../../src/database/settings';
@@ -11,8 +12,14 @@ const ANIMATIONS_END_WITHIN = 100;
 
 let phones = [];
 
+export function setTextScale(fontScale) {
+  const size = { width: 400, height: 900, scale: 2, fontScale };
+  Dimensions.set({ window: size, screen: size });
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  setTextScale(1);
   phones = [];
 });
 
