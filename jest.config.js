@@ -19,6 +19,18 @@ const shippedAsSource = [
 ];
 
 const shared = {
+  // Looking up a global is slow inside Jest's sandbox. Date is left out for fake timers to replace.
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+  ],
   testEnvironment: '<rootDir>/test/support/environment.js',
   transformIgnorePatterns: [
     `/node_modules/(?!${shippedAsSource.join('|')})`,

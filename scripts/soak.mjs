@@ -15,24 +15,14 @@ const TIME_LIMIT = 6 * 60 * 60 * 1000;
 
 const jestProgram = fileURLToPath(import.meta.resolve('jest/bin/jest'));
 
+const app = jestConfig.projects.find(({ displayName }) => displayName === 'app');
+
 const config = {
-  ...jestConfig.projects.find(({ displayName }) => displayName === 'app'),
+  ...app,
   rootDir: join(import.meta.dirname, '..'),
   testMatch: ['<rootDir>/test/simulation/soak.js'],
   testTimeout: TIME_LIMIT,
-  // Looking up a global is slow inside Jest's sandbox.
-  sandboxInjectedGlobals: [
-    'Array',
-    'Date',
-    'JSON',
-    'Map',
-    'Math',
-    'Number',
-    'Object',
-    'Set',
-    'String',
-    'Symbol',
-  ],
+  sandboxInjectedGlobals: [...app.sandboxInjectedGlobals, 'Date'],
 };
 
 async function playShare(firstSeed) {
