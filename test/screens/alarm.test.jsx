@@ -70,14 +70,18 @@ test('alarms snoozed at 06:30 and 06:32 ring at 06:40 and 06:42', async () => {
   expect(heard).toEqual([null, 'A', null, 'B']);
 });
 
-test('calling the contact ends the alarm', async () => {
+test.each([
+  ['Call Mum', 'tel:+447700900123'],
+  ['Text Mum', 'sms:+447700900123'],
+  ['WhatsApp Mum', 'https://wa.me/447700900123'],
+])('%s greets her and ends the alarm', async (button, link) => {
   const phone = await startRinging({
     events: [alarmAt('09:00', { contactName: 'Mum', contactPhone: '+447700900123' })],
   });
 
-  await press('Call Mum');
+  await press(button);
 
-  expect(phone.links.opened).toEqual(['tel:+447700900123']);
+  expect(phone.links.opened).toEqual([link]);
   expect(ringingTitle()).toBeNull();
 });
 

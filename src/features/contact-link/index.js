@@ -5,5 +5,6 @@ export { GreetingButtons, GreetingStrip } from './components/Greetings';
 export { WithContacts } from './components/WithContacts';
 export { useContactsAccess } from './hooks/useContactsAccess';
 export { useGreeting } from './hooks/useGreeting';
+export { useGreetingActions } from './hooks/useGreetingActions';
 export { keepPhotos } from './keepPhotos';
 export { ContactPickerScreen } from './screens/ContactPickerScreen';

@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { Avatar } from '../../../components/Avatar';
-import { PillButton } from '../../../components/PillButton';
 import { Ripples } from '../../../components/Ripples';
 import { Screen } from '../../../components/Screen';
 import { Hint } from '../../../components/Section';
@@ -16,8 +15,9 @@ import { useServices } from '../../../hooks/useServices';
 import { useWording } from '../../../i18n/WordingProvider';
 import { useSetting } from '../../../preferences/useSetting';
 import { space } from '../../../theme/tokens';
-import { EventAvatar, useGreeting } from '../../contact-link';
+import { EventAvatar } from '../../contact-link';
 import { answerAlarm } from '../alertsSlice';
+import { AlarmButtons } from '../components/AlarmButtons';
 import { selectEventsById } from '../eventsOfAlerts';
 
 function useRingingTone() {
@@ -56,7 +56,6 @@ export function AlarmScreen({ alarm, waitingCount }) {
   const { haptics, reportError } = useServices();
   const dispatch = useDispatch();
   const attempt = useAttempt();
-  const greet = useGreeting();
   const time = useClock((now) => timeOf(wallTimeAt(now)));
   // A test alarm has no event.
   const event = useSelector(selectEventsById)[alarm.eventId];
@@ -67,11 +66,6 @@ export function AlarmScreen({ alarm, waitingCount }) {
   function answer(how) {
     haptics[how]().catch(reportError);
     return attempt(dispatch(answerAlarm(alarm.id, how)));
-  }
-
-  async function call() {
-    await answer('dismiss');
-    await greet('call', event.contactPhone);
   }
 
   return (
@@ -92,30 +86,7 @@ export function AlarmScreen({ alarm, waitingCount }) {
         <RingingPicture event={event} />
         {waitingCount > 0 && <Hint>{t('alert.waiting', { count: waitingCount })}</Hint>}
       </ScrollView>
-      <View style={styles.buttons}>
-        <PillButton
-          mode="tonal"
-          icon="alarm-snooze"
-          label={t('scheduler.snooze')}
-          onPress={() => answer('snooze')}
-          style={styles.secondary}
-        />
-        {Boolean(event?.contactPhone) && (
-          <PillButton
-            mode="tonal"
-            icon="phone-outline"
-            label={t('contact.callName', { name: event.contactName ?? event.contactPhone })}
-            onPress={call}
-            style={styles.secondary}
-          />
-        )}
-        <PillButton
-          large
-          label={t('scheduler.dismiss')}
-          onPress={() => answer('dismiss')}
-          style={styles.dismiss}
-        />
-      </View>
+      <AlarmButtons event={event} onAnswer={answer} />
     </Screen>
   );
 }
@@ -127,7 +98,4 @@ const styles = StyleSheet.create({
   body: { fontSize: 16, lineHeight: 24, textAlign: 'center' },
   room: { flexGrow: 1, alignSelf: 'stretch', minHeight: 96 },
   picture: { alignItems: 'center', justifyContent: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, padding: space.xl },
-  secondary: { flexGrow: 1, minHeight: 56 },
-  dismiss: { width: '100%', marginTop: space.xs },
 });

@@ -1,28 +1,14 @@
 // WhatsApp, Call and SMS for an event's contact. Both forms hide when there is no number.
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { PillButton } from '../../../components/PillButton';
 import { Card } from '../../../components/Section';
 import { space } from '../../../theme/tokens';
-import { useGreeting } from '../hooks/useGreeting';
-
-const ICONS = { whatsapp: 'whatsapp', call: 'phone-outline', sms: 'message-text-outline' };
-
-function useGreetingActions({ contactName, contactPhone }) {
-  const { t } = useTranslation();
-  const greet = useGreeting();
-  return Object.entries(ICONS).map(([way, icon]) => ({
-    icon,
-    label: t(`scheduler.${way}`),
-    accessibilityLabel: t(`contact.${way}Name`, { name: contactName ?? contactPhone }),
-    onPress: () => greet(way, contactPhone),
-  }));
-}
+import { useGreetingActions } from '../hooks/useGreetingActions';
 
 export function GreetingButtons({ event }) {
   const actions = useGreetingActions(event);
-  if (!event.contactPhone) return null;
+  if (actions.length === 0) return null;
   return (
     <View style={styles.buttons}>
       {actions.map((action) => (
@@ -35,7 +21,7 @@ export function GreetingButtons({ event }) {
 export function GreetingStrip({ event }) {
   const { colors } = useTheme();
   const actions = useGreetingActions(event);
-  if (!event.contactPhone) return null;
+  if (actions.length === 0) return null;
   return (
     <Card style={styles.strip}>
       {actions.map(({ icon, label, ...action }) => (
