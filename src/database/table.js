@@ -32,7 +32,6 @@ export function table(name, columns) {
     },
 
     async remove(sql, column, values) {
-      if (values.length === 0) return;
       await sql.runAsync(`DELETE FROM ${name} WHERE ${column} ${IN_LIST}`, [
         JSON.stringify(values),
       ]);
