@@ -30,5 +30,11 @@ const byName = new Map(
     .map(describe)
     .map((library) => [library.name, library]),
 );
-const libraries = [...byName.values()].sort((a, b) => a.name.localeCompare(b.name, 'en'));
+// The alert engine's one library that is not on npm.
+const gson = {
+  name: 'gson',
+  licence: 'Apache-2.0',
+  paragraphs: ['Copyright 2008 Google Inc.', 'Apache License, Version 2.0'].map(numberOf),
+};
+const libraries = [...byName.values(), gson].sort((a, b) => a.name.localeCompare(b.name, 'en'));
 writeFileSync('assets/licences.json', JSON.stringify({ libraries, paragraphs }));
