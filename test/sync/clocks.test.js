@@ -172,3 +172,26 @@ test('misses beyond capacity are still told after a clock far in the future is c
 
   expect(missedCard(reopened)).toMatchObject([{ fireAt: '2027-04-01T09:00' }]);
 });
+
+test('a reminder removed under a clock far in the future still names its last real miss', async () => {
+  const { app, phone, scheduler, saved } = await startWith([daily()], { capacity: IOS_CAPACITY });
+  phone.phoneSettings.set({ notifications: false });
+  scheduler.setClock('2028-01-07T08:00');
+  await app.run(saveEvent({ ...saved[0], reminders: [] }));
+
+  scheduler.setClock('2027-06-01T12:00');
+  await app.run(syncAlerts());
+
+  expect(missedCard(app)).toMatchObject([{ fireAt: '2027-06-01T09:00' }]);
+});
+
+test('a blocked alert that is ahead again counts against the capacity before the scheduler wakes', async () => {
+  const { app, phone, scheduler } = await startWith([daily()], { capacity: IOS_CAPACITY });
+  phone.phoneSettings.set({ notifications: false });
+  await advanceTo(scheduler, '2027-01-07T09:10');
+
+  phone.clock.setZone('Europe/London');
+  await app.run(syncAlerts());
+
+  expect(plannedTimes(scheduler)).toHaveLength(IOS_CAPACITY.alerts);
+});

@@ -25,7 +25,6 @@ export function createLedger(rows) {
   const touched = new Set();
   return {
     get: (id) => byId.get(id),
-    has: (id) => byId.has(id),
     rows: () => [...byId.values()],
     isSettled: (id) => byId.has(id) && byId.get(id).state !== 'scheduled',
 

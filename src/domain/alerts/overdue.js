@@ -1,35 +1,25 @@
 // Settles the alerts that no scheduler is going to: refused, lost, or beyond its capacity.
 import { nextFiring } from '../reminders';
-import { hasComeBy } from '../wallTime';
-import { rewindMarks } from './clockSetBack';
+import { hasComeBy, wallTimeReached } from '../wallTime';
 import { rowFor } from './ledger';
 import { bySoonest } from './mirror';
-import { historyStart } from './outcomes';
 import { LATE_AFTER } from './timings';
 
-/**
- * A reminder's alerts that have fallen due since `after`, oldest first. Of those too old for the
- * history, only two get a new row: the latest, whose notice stands for the others, and the first,
- * which shows where to start again if the clock turns out to be wrong.
- */
-function dueRows(after, { event, reminder, isDue, since, hasRow }) {
+/** A reminder's alerts that have fallen due since it was last settled, oldest first. */
+function dueRows({ event, reminder }, isDue) {
   const rows = [];
-  let firing = nextFiring(event, reminder, after);
+  let firing = nextFiring(event, reminder, reminder.settledThrough);
   while (firing !== null && isDue(firing.fireAt)) {
     rows.push(rowFor(event, reminder, firing));
     firing = nextFiring(event, reminder, firing.fireAt);
   }
-  const tooOld = rows.filter((row) => row.fireAt < since && !hasRow(row.id));
-  const leftOut = new Set(tooOld.slice(1, -1));
-  return rows.filter((row) => !leftOut.has(row));
+  return rows;
 }
 
 /** Rows for what fell due since these `{ event, reminder }` were last settled, for a later sync. */
 export function unsettledRows(sources, now) {
-  const search = { isDue: hasComeBy(now), since: historyStart(now), hasRow: () => false };
-  return sources.flatMap((source) =>
-    dueRows(source.reminder.settledThrough, { ...source, ...search }),
-  );
+  const isDue = hasComeBy(now);
+  return sources.flatMap((source) => dueRows(source, isDue));
 }
 
 function markMissed(ledger, rows, now) {
@@ -43,13 +33,13 @@ function markMissed(ledger, rows, now) {
 /** Returns the new `settledThrough` of each reminder whose mark has moved, by reminder id. */
 export function settleOverdue(ledger, { events, heldIds, now }) {
   const isOverdue = hasComeBy(now - LATE_AFTER - 1);
-  const since = historyStart(now);
-  const marks = rewindMarks(ledger, events, now);
+  const reached = wallTimeReached(now);
+  const marks = new Map();
   for (const event of events) {
     for (const reminder of event.reminders) {
-      const after = marks.get(reminder.id) ?? reminder.settledThrough;
-      const rows = dueRows(after, { event, reminder, isDue: isOverdue, since, hasRow: ledger.has });
-      for (const row of rows) {
+      // The clock went back: what lies between is ahead again.
+      if (reminder.settledThrough > reached) marks.set(reminder.id, reached);
+      for (const row of dueRows({ event, reminder }, isOverdue)) {
         ledger.update(row);
         marks.set(reminder.id, row.fireAt);
       }

@@ -17,7 +17,7 @@ const LONGEST_CLOCK_SHIFT = 2 * HOUR;
 
 export const byQueueOrder = (a, b) => a.ringAt - b.ringAt || bySoonest(a, b);
 
-const wasNeverShown = ({ status, deliveredAt }) =>
+export const wasNeverShown = ({ status, deliveredAt }) =>
   status === 'superseded' || (status === 'blocked' && deliveredAt === null);
 
 /**
