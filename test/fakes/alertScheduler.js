@@ -6,6 +6,7 @@ import {
   outcomesOf,
   pendingIdsOf,
 } from '../../src/domain/alerts/mirror';
+import { textOf } from '../../src/domain/alerts/missed';
 import { wake } from '../../src/domain/alerts/ringing';
 import { stageChanges } from '../../src/domain/alerts/stagedChanges';
 import { createListeners } from '../../src/domain/listeners';
@@ -21,8 +22,7 @@ const asShown = ({ alert, missed }) => ({
   eventId: alert.eventId,
   contact: alert.contact,
   missed,
-  title: missed ? alert.missedTitle : alert.title,
-  body: missed ? alert.missedBody : alert.body,
+  ...textOf({ alert, missed }),
 });
 
 export function createFakeAlertScheduler({

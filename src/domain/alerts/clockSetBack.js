@@ -1,13 +1,9 @@
 // What sync takes back once the clock has gone back, by travel or because it was wrong.
 import { hasComeBy, wallTimeAt } from '../wallTime';
-import { bySoonest } from './mirror';
+import { latestByReminder } from './missed';
 import { isSounding, isSuperseded, isUnfinished } from './outcomes';
 import { wasNeverShown } from './ringing';
 import { WRONG_CLOCK_GAP } from './timings';
-
-const latestOfEachReminder = (rows) => [
-  ...new Map(rows.sort(bySoonest).map((row) => [row.reminderId, row])).values(),
-];
 
 /** Forgets what was settled too early, so that it is planned again. */
 export function reopenFuture(ledger, { heldIds, outcomes, now }) {
@@ -28,7 +24,8 @@ export function reopenFuture(ledger, { heldIds, outcomes, now }) {
 
 /** Where the notice that stood for a reminder's misses is forgotten, the latest miss takes over. */
 export function oweLatestMisses(ledger) {
-  for (const row of latestOfEachReminder(ledger.rows().filter(({ missed }) => missed))) {
+  const misses = ledger.rows().filter(({ missed }) => missed);
+  for (const row of latestByReminder(misses).values()) {
     if (isSuperseded(row)) ledger.update(row, { outcome: null });
   }
 }

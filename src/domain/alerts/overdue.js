@@ -2,7 +2,7 @@
 import { nextFiring } from '../reminders';
 import { hasComeBy, wallTimeReached } from '../wallTime';
 import { rowFor } from './ledger';
-import { bySoonest } from './mirror';
+import { latestByReminder } from './missed';
 import { LATE_AFTER } from './timings';
 
 /** A reminder's alerts that have fallen due since it was last settled, oldest first. */
@@ -23,7 +23,7 @@ export function unsettledRows(sources, now) {
 }
 
 function markMissed(ledger, rows, now) {
-  const latest = new Map(rows.sort(bySoonest).map((row) => [row.reminderId, row]));
+  const latest = latestByReminder(rows);
   for (const row of rows) {
     const outcome = latest.get(row.reminderId) === row ? null : 'superseded';
     ledger.update(row, { state: 'missed', missed: true, outcome, deliveredAt: now });

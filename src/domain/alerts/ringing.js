@@ -2,7 +2,9 @@
 // They serve iOS and the simulated phone. Android runs the same rules in Kotlin.
 import { HOUR } from '../days';
 import { hasComeBy, instantOf, wallTimeAt } from '../wallTime';
+import { JournalDraft } from './JournalDraft';
 import { bySoonest, isOpen, outcomesOf } from './mirror';
+import { latestByReminder } from './missed';
 import {
   LATE_AFTER,
   MAX_SELF_SNOOZES,
@@ -39,14 +41,14 @@ export function wake(mirror, journal, phone, action = null) {
   return wakeUp.result();
 }
 
-class WakeUp {
+class WakeUp extends JournalDraft {
   constructor(mirror, journal, phone, action) {
+    super([], Math.max(journal.lastSeq, mirror.readThrough));
     this.horizon = wallTimeAt(phone.now + WRONG_CLOCK_GAP);
     this.clockTrustedFrom = mirror.committedAt - WRONG_CLOCK_GAP;
     // An opened app plans by the clock as it is, and would take a kept record for a delivery.
     this.clockIsFarBack = phone.now < this.clockTrustedFrom && action?.type !== 'open';
     this.hasCome = hasComeBy(phone.now);
-    this.records = new Map();
     for (const record of outcomesOf(mirror, journal)) {
       if (this.stands(record)) this.records.set(record.id, record);
     }
@@ -57,7 +59,6 @@ class WakeUp {
     }
     this.mirror = mirror;
     this.phone = phone;
-    this.lastSeq = Math.max(journal.lastSeq, mirror.readThrough);
     this.ringingUntil = journal.ringingUntil;
     this.travelled = journal.zone !== null && journal.zone !== phone.zone;
     this.quietUntil = phone.appOpen ? phone.now : phone.bootedAt + QUIET_AFTER_BOOT;
@@ -69,13 +70,6 @@ class WakeUp {
     if (record.fireAt > this.horizon) return this.clockIsFarBack;
     // An alert that nobody saw is no longer missed once its time is ahead again.
     return !wasNeverShown(record) || this.hasCome(record.fireAt);
-  }
-
-  record({ id, eventId, fireAt }, changes) {
-    const fresh = { missed: false, deliveredAt: null, ringAt: null, selfSnoozes: 0 };
-    const previous = this.records.get(id) ?? { id, eventId, fireAt, ...fresh };
-    this.lastSeq += 1;
-    this.records.set(id, { ...previous, ...changes, seq: this.lastSeq });
   }
 
   held(status) {
@@ -158,7 +152,7 @@ class WakeUp {
         this.earliestStart(alert, now) <= now,
     );
     const missed = new Set(due.filter((alert) => this.isMissed(alert)));
-    const latestMissed = new Map([...missed].map((alert) => [alert.reminderId, alert]));
+    const latestMissed = latestByReminder(missed);
     for (const alert of due) {
       if (missed.has(alert) && latestMissed.get(alert.reminderId) !== alert) {
         this.record(alert, { status: 'superseded', missed: true, deliveredAt: now });

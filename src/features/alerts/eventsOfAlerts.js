@@ -1,6 +1,7 @@
 // Alerts joined with their events, for the screens.
 import { createSelector } from '@reduxjs/toolkit';
 import { bySoonest } from '../../domain/alerts/mirror';
+import { latestByReminder } from '../../domain/alerts/missed';
 import { selectMissed, selectNextAlerts } from './alertsSlice';
 
 // The events feature imports this one, so its state is read here by name.
@@ -19,7 +20,7 @@ export const selectNextWithEvents = createSelector(
 export const selectLatestMissed = createSelector(
   [selectMissed, selectEventsById],
   (rows, eventsById) => {
-    const latest = new Map([...rows].sort(bySoonest).map((row) => [row.reminderId, row]));
+    const latest = latestByReminder(rows);
     return withEvents([...latest.values()], eventsById)
       .sort(bySoonest)
       .reverse();

@@ -1,4 +1,5 @@
 // A file's events as import candidates.
+import { yearsDiffer } from '../../domain/contacts/contactDates';
 import { nameKey } from '../../domain/contacts/people';
 import { DEFAULT_TIME } from '../../domain/eventSchema';
 import { toStoredNumber } from '../../domain/phoneNumbers';
@@ -8,8 +9,7 @@ const keyOf = (name, { type, recurrence, month, day }) =>
 
 /** A file may lack the year or the time that the app knows. */
 const agree = (inFile, inApp) =>
-  (inFile.year === inApp.year || inFile.year === null || inApp.year === null) &&
-  (inFile.time === inApp.time || inFile.time === DEFAULT_TIME);
+  !yearsDiffer(inFile, inApp) && (inFile.time === inApp.time || inFile.time === DEFAULT_TIME);
 
 function indexByName(events) {
   const index = new Map();

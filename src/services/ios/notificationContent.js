@@ -1,5 +1,6 @@
 // Turns an alert into the content, buttons and trigger that expo-notifications takes.
-import { textOf, toneFileOf } from './requests';
+import { textOf } from '../../domain/alerts/missed';
+import { toneFileOf } from './requests';
 
 // A calendar trigger whose time passes on the way to iOS never fires.
 const CALENDAR_LEAD = 5000;

@@ -20,9 +20,4 @@ function requestFor(alert, record, ringingUntil) {
   return null;
 }
 
-export const textOf = ({ alert, missed }) =>
-  missed
-    ? { title: alert.missedTitle, body: alert.missedBody }
-    : { title: alert.title, body: alert.body };
-
 export const toneFileOf = (presentation) => `${presentation.tone}.wav`;

@@ -1,5 +1,6 @@
 // iOS delivers while the app is not running. This works out afterwards what became of each armed
 // request and writes it into the journal, so that the ringing rules can carry on from there.
+import { JournalDraft } from '../../domain/alerts/JournalDraft';
 import { isOpen } from '../../domain/alerts/mirror';
 import { LATE_AFTER, RING_FOR, SNOOZE_FOR } from '../../domain/alerts/timings';
 import { instantOf } from '../../domain/wallTime';
@@ -34,10 +35,9 @@ export function review({ mirror, journal, armed }, phone) {
 
 const dueAtOf = (alert, entry) => (entry.followsZone ? instantOf(alert.fireAt) : entry.at);
 
-class Findings {
+class Findings extends JournalDraft {
   constructor(journal, armed, phone) {
-    this.records = new Map(journal.records.map((record) => [record.id, record]));
-    this.lastSeq = journal.lastSeq;
+    super(journal.records, journal.lastSeq);
     this.armed = { ...armed };
     this.underWay = new Map();
     this.phone = phone;
@@ -50,13 +50,6 @@ class Findings {
   /** Leaves the alert to the ringing rules, which deliver it if it is due. */
   disarm({ id }) {
     delete this.armed[id];
-  }
-
-  record({ id, eventId, fireAt }, changes) {
-    const fresh = { missed: false, deliveredAt: null, ringAt: null, selfSnoozes: 0 };
-    const previous = this.records.get(id) ?? { id, eventId, fireAt, ...fresh };
-    this.lastSeq += 1;
-    this.records.set(id, { ...previous, ...changes, seq: this.lastSeq });
   }
 
   settle(alert, changes) {

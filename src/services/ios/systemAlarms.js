@@ -1,6 +1,7 @@
 // Keeps AlarmKit's alarms equal to the soonest alarm requests, and reads the owner's answers.
+import { textOf } from '../../domain/alerts/missed';
 import { SNOOZE_FOR } from '../../domain/alerts/timings';
-import { textOf, toneFileOf } from './requests';
+import { toneFileOf } from './requests';
 
 // The date must still be ahead when it reaches AlarmKit.
 const LEAD = 2000;

@@ -5,6 +5,7 @@ import { readStoredEvents, writeStoredReminders } from '../../../database/events
 import { readHandedPresentation } from '../../../database/handover';
 import { readSettings } from '../../../database/settings';
 import { createLedger } from '../../../domain/alerts/ledger';
+import { textOf } from '../../../domain/alerts/missed';
 import { belongsOnMissedCard } from '../../../domain/alerts/outcomes';
 import { reconcile } from '../../../domain/alerts/reconcile';
 import { byQueueOrder } from '../../../domain/alerts/ringing';
@@ -54,8 +55,7 @@ function ringingAlarms({ outcomes, wantedIds, ledger, eventsById, alertFor, word
       const alert = isTestAlert(id)
         ? testAlert(wording, 'alarm', now)
         : alertFor(ledger.get(id), eventsById.get(eventId));
-      const title = missed ? alert.missedTitle : alert.title;
-      return { id, eventId, seq, title, body: missed ? alert.missedBody : alert.body };
+      return { id, eventId, seq, ...textOf({ alert, missed }) };
     });
 }
 
