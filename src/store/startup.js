@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { readBackupStatus, readPhotoNames } from '../database/backups';
 import { purgeDeleted, readEvents } from '../database/events';
 import { readSettings } from '../database/settings';
-import { readHealth, syncAlerts } from '../features/alerts';
+import { healthRead, syncAlerts } from '../features/alerts';
 import { backupStatusChanged } from '../features/backup';
 import { eventsLoaded } from '../features/events';
 import { refreshContacts } from '../features/import';
@@ -50,13 +50,17 @@ const tidyUp =
 
 /** Call it once the data is open. Returns the function that stops it. */
 export const followPhone = () => (dispatch, _, services) => {
-  const { alertScheduler, clock, lifecycle, phoneLocale, reportError } = services;
+  const { alertScheduler, clock, lifecycle, phoneLocale, phoneSettings, reportError } = services;
   let zone = clock.zone();
 
   async function catchUp() {
     alertScheduler.catchUp().catch(reportError);
-    // Each of these asks for a sync. Arriving together, they share one.
-    await dispatch(readHealth()).catch(reportError);
+    // Each of these asks for a sync. With no wait between them, they share one.
+    try {
+      dispatch(healthRead(await phoneSettings.read()));
+    } catch (error) {
+      reportError(error);
+    }
     dispatch(phoneLocaleRead(phoneLocale.read()));
   }
 

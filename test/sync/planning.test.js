@@ -4,6 +4,7 @@ import { saveEvent } from '../../src/features/events';
 import { changeSettings } from '../../src/preferences/preferencesSlice';
 import { IOS_CAPACITY } from '../fakes/alertScheduler';
 import { aBirthday, aDeadline, aReminder } from '../support/builders';
+import { workDone } from '../support/headlessApp';
 import { daily, plannedTimes, startWith } from './support';
 
 test('saved three days ahead with a reminder a week before, nothing fires until next year', async () => {
@@ -82,4 +83,14 @@ test('a second sync with nothing changed writes nothing', async () => {
   await app.run(syncAlerts());
 
   expect(writes()).toEqual(before);
+});
+
+test('a return to the app runs one sync', async () => {
+  const { phone, scheduler } = await startWith([aBirthday()]);
+  const pendingIds = jest.spyOn(scheduler, 'pendingIds');
+
+  phone.lifecycle.enter();
+  await workDone();
+
+  expect(pendingIds).toHaveBeenCalledTimes(1);
 });

@@ -98,12 +98,14 @@ const phrasesOf = (table) =>
 
 // Accents count first, as "aniversário" is a birthday and the Spanish "aniversario" is not.
 function createLookUp(...tables) {
-  const phrases = tables.flatMap(phrasesOf);
-  const [withAccents, withoutAccents] = [lowerCase, fold].map(
-    (simplify) => new Map(phrases.map((it) => [lettersOf(simplify(it.phrase)), it.meaning])),
-  );
+  const indexBy = (simplify) =>
+    new Map(tables.flatMap(phrasesOf).map((it) => [lettersOf(simplify(it.phrase)), it.meaning]));
+  // Built when a file is first read, and not at every start of the app.
+  let indexes = null;
   return (text) => {
     if (text === '' || text.length > LONGEST_PHRASE) return undefined;
+    indexes ??= [lowerCase, fold].map(indexBy);
+    const [withAccents, withoutAccents] = indexes;
     return withAccents.get(lettersOf(lowerCase(text))) ?? withoutAccents.get(lettersOf(fold(text)));
   };
 }

@@ -31,7 +31,7 @@ export const selectRelevantProblems = createSelector(
   relevantProblems,
 );
 
-export const readHealth =
+const readHealth =
   () =>
   async (dispatch, _, { phoneSettings }) => {
     dispatch(healthRead(await phoneSettings.read()));

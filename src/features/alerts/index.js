@@ -16,7 +16,6 @@ export {
   fixProblem,
   healthRead,
   healthSlice,
-  readHealth,
   selectRelevantProblems,
 } from './healthSlice';
 export { MODE_ICONS } from './modeIcons';
