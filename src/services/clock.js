@@ -17,9 +17,10 @@ export const clock = {
   /** Puts that reload off until the function that it returns is called. */
   holdZone() {
     let release;
-    released = new Promise((resolve) => {
+    const hold = new Promise((resolve) => {
       release = resolve;
     });
+    released = released.then(() => hold);
     return release;
   },
 

@@ -26,3 +26,16 @@ test('the reload for a new time zone waits until it is released', async () => {
 
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
+
+test('of two holds, releasing the later one does not allow the reload', async () => {
+  reloadAppAsync.mockClear();
+  const [releaseFirst, releaseSecond] = [clock.holdZone(), clock.holdZone()];
+  const adopting = clock.adoptZone();
+
+  releaseSecond();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  releaseFirst();
+  await adopting;
+});

@@ -94,3 +94,12 @@ test('a return to the app runs one sync', async () => {
 
   expect(pendingIds).toHaveBeenCalledTimes(1);
 });
+
+test('an alert’s Call button keeps the number’s extension', async () => {
+  const { scheduler } = await startWith([aBirthday({ contactPhone: '+442079460222,12' })]);
+
+  expect(scheduler.pending()[0].contact).toMatchObject({
+    phone: '+442079460222,12',
+    whatsapp: '442079460222',
+  });
+});

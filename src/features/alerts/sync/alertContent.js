@@ -20,7 +20,7 @@ function contactOf(event, { t, locale }, photos) {
   return {
     initials: initialsOf(event.contactName ?? event.title),
     photoUri: event.contactPhotoUri && photos.uriOf(event.contactPhotoUri),
-    phone: international || event.contactPhone,
+    phone: event.contactPhone,
     whatsapp: international ? international.slice(1) : null,
     callLabel: t('contact.callName', { name }),
   };
